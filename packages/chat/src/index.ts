@@ -1,0 +1,5 @@
+export * from './chat';
+export * from './exportFile';
+export * from './masking';
+export * from './patterns';
+export * from './refusal';
