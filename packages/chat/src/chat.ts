@@ -7,6 +7,9 @@ export type DateOrder = 'dayFirst' | 'monthFirst';
 
 export const KIND = { text: 0, sticker: 1, media: 2 } as const;
 
+/** What a text message holds, a bit each. Stickers and media have none. */
+export const FLAG = { question: 1, emoji: 2, link: 4 } as const;
+
 /** The counted messages in file order, a column per field. System lines are not among them. */
 export interface Messages {
   count: number;
@@ -17,8 +20,24 @@ export interface Messages {
   sender: Uint8Array;
   /** Values of `KIND`. */
   kind: Uint8Array;
+  /** Bits of `FLAG`. A link is one that starts with `http://`, `https://` or `www.`. */
+  flags: Uint8Array;
+  /** The length of `textAt` for a text message, in UTF-16 units; 0 for stickers and media. */
+  textLength: Uint32Array;
   /** What was typed, with LF line ends and without the export's quoting, marks or edit tag. */
   textAt: (index: number) => string;
+}
+
+/** A call record. For everything but the call statistics it is a system line. */
+export interface Call {
+  /** As `Messages.wall`. */
+  wall: number;
+  /** Null where the export names neither of the two. */
+  caller: Sender | null;
+  /** Missed, declined, cancelled or unanswered. */
+  missed: boolean;
+  /** Null where the export gives no length. */
+  seconds: number | null;
 }
 
 /** A parsed export. It holds message text, so it lives in memory only. */
@@ -39,4 +58,6 @@ export interface Chat {
   /** Equal for the same export by any route, zipped or not, in any zone and either date order. */
   fingerprint: string;
   messages: Messages;
+  /** In file order. */
+  calls: readonly Call[];
 }
