@@ -1,1 +1,2 @@
-export {};
+export { buildReadingRequest } from './buildReadingRequest';
+export type { MaskedMessage, MaskingInput, ReadingRequestInput, Span } from './types';
