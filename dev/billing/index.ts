@@ -1,0 +1,2 @@
+export { createBillingStandIn } from './billingStandIn';
+export type { BillingStandIn, BillingStandInOptions } from './billingStandIn';
