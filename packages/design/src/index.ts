@@ -1,0 +1,4 @@
+export * from './charts';
+export * from './primitives';
+export * from './theme';
+export * from './tokens';
