@@ -1,0 +1,37 @@
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+
+import { StartupError } from '../errors';
+import type { Database, Tables } from './tables';
+
+/** For a new connection, or for a turn on one of the pool's. */
+const CONNECTION_WAIT_MS = 5_000;
+
+interface ConnectOptions {
+  url: string;
+  connections: number;
+  queryTimeoutMs?: number;
+}
+
+export function connect({ url, connections, queryTimeoutMs }: ConnectOptions): Database {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: connections,
+    connectionTimeoutMillis: CONNECTION_WAIT_MS,
+    query_timeout: queryTimeoutMs,
+    keepAlive: true,
+  });
+  // A dropped connection fails its query, and the pool replaces it. It also emits an error, on the
+  // pool when idle and on the client when in use, which ends the process if nobody listens.
+  const carryOn = () => {};
+  pool.on('error', carryOn);
+  pool.on('connect', client => client.on('error', carryOn));
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+}
+
+/** Gives the driver's reason, which never holds the password, in place of the address. */
+export function unusableDatabase(error: unknown): StartupError {
+  // When every address of a host refuses, Node's error has a code but no message.
+  const { message, code } = error as NodeJS.ErrnoException;
+  return new StartupError(`Cannot use PostgreSQL at DATABASE_URL: ${message || code}`);
+}

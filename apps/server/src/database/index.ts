@@ -1,0 +1,3 @@
+export { connect, unusableDatabase } from './connect';
+export { migrate } from './migrate';
+export type { Database } from './tables';

@@ -1,0 +1,2 @@
+export { createApp } from './app';
+export { listen, type Listener } from './listen';

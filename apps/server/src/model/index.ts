@@ -1,0 +1,2 @@
+export { createAnthropicModel } from './anthropicModel';
+export type { Brief, Draft, Model, ModelHealth } from './model';

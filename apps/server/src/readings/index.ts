@@ -1,0 +1,1 @@
+export { createReadings, type ReadingOrder, type Readings } from './readings';
