@@ -8,12 +8,16 @@ export interface Span {
   end: number;
 }
 
-/** A message as it would be sent, with what the preview needs beside it. */
-export interface MaskedMessage extends SentMessage {
-  /** Made of the message's time and side alone, and the same in a later export: safe to store. */
-  key: string;
+export interface MaskedText {
+  text: string;
   /** Where `text` holds A, B, [PHONE], [EMAIL] or [LINK] in place of something, in order. */
   masks: Span[];
+}
+
+/** A message as it would be sent, with what the preview needs beside it. */
+export interface MaskedMessage extends SentMessage, MaskedText {
+  /** Made of the message's time and side alone, and the same in a later export: safe to store. */
+  key: string;
 }
 
 export interface MaskingInput {

@@ -1,0 +1,2 @@
+export { findNames } from './findNames';
+export { describePerson } from './person';
