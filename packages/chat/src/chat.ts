@@ -40,6 +40,29 @@ export interface Call {
   seconds: number | null;
 }
 
+/** One sender's totals. */
+export interface SideTally {
+  /** Text, stickers and media together. */
+  count: number;
+  stickers: number;
+  media: number;
+  questions: number;
+  /** Stickers, and texts that hold an emoji. */
+  emoji: number;
+  starts: number;
+  medianReplySec: number | null;
+  /** Messages in each of `Tally.weekStarts`. */
+  weekly: readonly number[];
+}
+
+/** What the six statistics are made of, whoever the user is. */
+export interface Tally {
+  /** By `Sender`. */
+  sides: readonly [SideTally, SideTally];
+  hours: readonly number[];
+  weekStarts: readonly string[];
+}
+
 /** A parsed export. It holds message text, so it lives in memory only. */
 export interface Chat {
   messenger: Messenger;
@@ -60,4 +83,5 @@ export interface Chat {
   messages: Messages;
   /** In file order. */
   calls: readonly Call[];
+  tally: Tally;
 }

@@ -1,0 +1,58 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+
+import { inBatches, type Progress } from '../progress';
+import { Refusal } from '../refusal';
+
+/** Hands over a file's bytes piece by piece, so that no step holds much memory or time. */
+export type ByteStream = (take: (bytes: Uint8Array) => void, progress: Progress) => Promise<void>;
+
+/** A multiple of 4, so that each piece is base64 by itself. */
+const BASE64_PIECE = 32 * 1024;
+
+function decodeBase64(piece: string): Uint8Array {
+  try {
+    return fromBase64(piece);
+  } catch {
+    throw new Refusal('unreadable');
+  }
+}
+
+export function streamBase64(base64: string): ByteStream {
+  return (take, progress) =>
+    inBatches(
+      base64.length,
+      progress,
+      (from, to) => take(decodeBase64(base64.slice(from, to))),
+      BASE64_PIECE
+    );
+}
+
+export async function readBytes(base64: string, progress: Progress): Promise<Uint8Array> {
+  const bytes = new Uint8Array(Math.ceil(base64.length / 4) * 3);
+  let length = 0;
+  await streamBase64(base64)(piece => {
+    bytes.set(piece, length);
+    length += piece.length;
+  }, progress);
+  return bytes.subarray(0, length);
+}
+
+const LONE_CR = /\r(?!\n)/g;
+
+/** A message may hold a lone CR, so CR ends lines only in a file where most lines end so. */
+const endsLinesWithCr = (text: string) => text.split(LONE_CR).length > text.split('\n').length;
+
+/** UTF-8 bytes as text whose lines end in LF or CRLF. */
+export async function readText(stream: ByteStream, progress: Progress): Promise<string> {
+  const decoder = new TextDecoder();
+  const pieces: string[] = [];
+  let usesCr: boolean | undefined;
+  await stream(bytes => {
+    const piece = decoder.decode(bytes, { stream: true });
+    usesCr ??= endsLinesWithCr(piece);
+    pieces.push(usesCr ? piece.replace(LONE_CR, '\n') : piece);
+  }, progress);
+  pieces.push(decoder.decode());
+  return pieces.join('');
+}

@@ -1,0 +1,74 @@
+import { LINE, type Layout, type LineReader, type LineType, type Page } from '../../parsing/layout';
+import { followsBlankLine, indexesOf, lineHead, nextLineHead } from '../../parsing/lines';
+import { createNameReader, nameBefore } from '../../parsing/names';
+import { SPACE } from '../../parsing/patterns';
+import { createStampReader, defineStamp, type Stamp } from '../../parsing/stamps';
+import { ANY_DATE } from '../../time/writtenDate';
+import { dateRules, DAY, isTitle } from './headings';
+import { markers } from './markers';
+import { BARE_DELETED } from './phrases';
+
+const NAME_END = ' : ';
+/** A comma opens a message or an Android notice; a colon opens an iPhone notice. */
+const close = '[,:] ';
+
+const DAY_LINE = new RegExp(`^${DAY}$`);
+
+function createReader(page: Page, stamp: Stamp): LineReader {
+  const { text, header } = page;
+  const readStamp = createStampReader(page, stamp);
+  const readName = createNameReader(page, NAME_END, rest => nameBefore(NAME_END, rest));
+
+  const opensRecord = (line: string) =>
+    line === '' || BARE_DELETED.includes(line) || stamp.match(line) !== null;
+
+  /** Android's day line is a bare stamp. People type dates too, so what follows has to fit. */
+  function readUnstamped(start: number, end: number): LineType {
+    const line = lineHead(text, start, end);
+    if (BARE_DELETED.includes(line) || isTitle(text, end)) return LINE.notice;
+    const day = DAY_LINE.exec(line)?.[1];
+    if (day === undefined && stamp.rest(`${line}, `) !== '') return LINE.continuation;
+
+    const next = nextLineHead(text, end);
+    const afterBlank = header.date === '' || followsBlankLine(text, start);
+    if (!opensRecord(next) && !(afterBlank && DAY_LINE.test(next))) return LINE.continuation;
+    if (!afterBlank && !(day ? day !== line : next.startsWith(line))) return LINE.continuation;
+    header.date = day ?? header.date;
+    return LINE.notice;
+  }
+
+  return (start, end) => {
+    const stampEnd = readStamp(start);
+    if (stampEnd === -1) return readUnstamped(start, end);
+    return text[stampEnd - 2] === ',' && readName(stampEnd, end) ? LINE.record : LINE.notice;
+  };
+}
+
+const findMessages = (sample: readonly string[], stamp: Stamp) =>
+  indexesOf(sample, line => line.includes(NAME_END) && stamp.match(line) !== null);
+
+const datedStamp = defineStamp({
+  date: { pattern: ANY_DATE, join: `(?:,|${SPACE}at)?${SPACE}` },
+  close,
+});
+
+/** `2024년 3월 5일 오후 3:07, Name : text` */
+export const phone: Layout = {
+  messenger: 'kakao_mobile',
+  findMessageLines: sample => findMessages(sample, datedStamp),
+  createReader: page => createReader(page, datedStamp),
+  markers,
+  dates: dateRules,
+};
+
+const timeStamp = defineStamp({ close });
+
+/** `오후 3:07, Name : text` under a day line. */
+export const phoneWithoutDates: Layout = {
+  ...phone,
+  findMessageLines: sample => {
+    const lines = findMessages(sample, timeStamp);
+    return lines.length > 0 && sample.some(line => DAY_LINE.test(line.trim())) ? lines : [];
+  },
+  createReader: page => createReader(page, timeStamp),
+};
