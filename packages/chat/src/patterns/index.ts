@@ -1,4 +1,6 @@
+export { compareExports } from './changes';
+export { computePatterns } from './computePatterns';
 export type { PatternOptions } from './options';
 export { patternsSchema } from './schema';
 export type { Change, Comparison, DateRange, MonthPattern, Patterns, Verdict } from './schema';
-export type { WordCount } from './topWords';
+export { topWords, type WordCount } from './topWords';

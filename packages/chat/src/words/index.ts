@@ -1,2 +1,4 @@
+export * from './korean';
 export * from './scripts';
+export * from './splitWords';
 export * from './stopWords';

@@ -44,5 +44,3 @@ export const HAN_TITLE = oneOf(
 );
 
 export const KOREAN_TITLE = oneOf('님 씨 오빠 언니 누나 형 선배 쌤 이 아 야');
-
-export const KOREAN_PARTICLE = oneOf('가 은 는 을 를 의 도 만 랑 과 와 한테 에게');

@@ -1,6 +1,6 @@
-import { HAN, HANGUL, HIRAGANA, KATAKANA, SOUTHEAST_ASIAN } from '../../words';
+import { HAN, HANGUL, HIRAGANA, KATAKANA, KOREAN_PARTICLES, SOUTHEAST_ASIAN } from '../../words';
 import type { Span } from '../types';
-import { HAN_TITLE, KOREAN_PARTICLE, KOREAN_TITLE } from './endings';
+import { HAN_TITLE, KOREAN_TITLE } from './endings';
 import { MIN_PARTIAL } from './wordForms';
 
 /** Includes the rare characters beyond the basic plane, as in 𠮷田. */
@@ -31,7 +31,7 @@ function koreanPetForm(name: string): string {
 
 function koreanForms(letters: string[]): string[] {
   if (letters.length === 1) {
-    const ending = `${KOREAN_TITLE}?${KOREAN_PARTICLE}?`;
+    const ending = `${KOREAN_TITLE}?(?:${KOREAN_PARTICLES.join('|')})?`;
     return [`(?<![${HANGUL}])${letters[0]}(?=${ending}(?![${HANGUL}]))`];
   }
   // Three syllables are a family name and a given name. In a longer label it can be anywhere.
@@ -42,12 +42,12 @@ function koreanForms(letters: string[]): string[] {
 /** A single character is a name only with a sign of it: 林さん, 小婷, 婷婷. */
 function hanForms(letters: string[]): string[] {
   const last = letters[letters.length - 1]!;
-  const outer = `(?:${letters[0]}|${last})`;
+  const anyLetter = `(?:${letters.join('|')})`;
   return [
     ...piecesOf(letters, 2),
     last + last,
-    `[小阿老]${outer}`,
-    `${outer}(?=${HAN_TITLE})`,
+    `[小阿老](?:${letters[0]}|${last})`,
+    `${anyLetter}(?=${HAN_TITLE})`,
     ...(letters.length === 1 ? [`(?<![${HAN}])${last}(?![${HAN}])`] : []),
   ];
 }

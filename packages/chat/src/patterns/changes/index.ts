@@ -1,0 +1,2 @@
+export { compareExports } from './compareExports';
+export { recentWeeks } from './lately';
