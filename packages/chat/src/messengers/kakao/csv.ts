@@ -63,7 +63,11 @@ function rewriteRows(rows: readonly string[][], { date, user, message }: Table['
     .join('\n');
 }
 
-async function toLines(text: string, sample: readonly string[], progress: Progress) {
+async function toLines(
+  text: string,
+  sample: readonly string[],
+  progress: Progress
+): Promise<string> {
   const { headerLine, delimiter, columns } = findTable(sample)!;
   let start = 0;
   for (let line = 0; line <= headerLine; line++) start = lineEndAt(text, start) + 1;
