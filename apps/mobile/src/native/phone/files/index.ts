@@ -1,0 +1,3 @@
+export { createFileService } from './fileService';
+export { createIncomingShares } from './incomingShares';
+export { createScratch, type Scratch } from './scratch';
