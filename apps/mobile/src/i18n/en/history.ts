@@ -1,0 +1,51 @@
+export const history = {
+  history: {
+    title: 'History',
+    emptyTitle: 'No history yet',
+    emptyBody: 'Chats that you open, and their readings, are kept here on this phone.',
+    noReading: 'No reading yet',
+    unreadable: 'Can’t be opened by this version',
+  },
+  person: {
+    graph: 'Score over time',
+    graphLocked: 'See how the score changes',
+    graphSummary: 'Scores of {{count}} readings, oldest first: {{scores}}',
+    graphSummary_one: 'Score of one reading: {{scores}}',
+    point: '{{date}} · score {{score}}',
+    up: 'Up {{count}} points since {{date}}',
+    up_one: 'Up {{count}} point since {{date}}',
+    down: 'Down {{count}} points since {{date}}',
+    down_one: 'Down {{count}} point since {{date}}',
+    unchanged: 'Unchanged since {{date}}',
+    oneExport: 'A reading of a newer export will show what changed',
+    noReadingsBody: 'Open an export below and ask for an AI reading.',
+    readings: 'Readings',
+    exports: 'Exports',
+    addExport: 'Add a newer export',
+    edit: 'Edit names',
+  },
+  delete: {
+    reading: 'Delete reading',
+    readingQuestion: 'Delete this reading?',
+    readingGoes:
+      'The reading of {{date}}, with a score of {{score}}, will be removed from this phone.',
+    analysisQuestion: 'Delete these stats?',
+    analysisGoes: 'They’ll be removed from this phone. There are no readings of this export.',
+    analysisAndReadingsGo:
+      'They’ll be removed from this phone, along with the {{count}} readings of this export.',
+    analysisAndReadingsGo_one:
+      'They’ll be removed from this phone, along with the {{count}} reading of this export.',
+    person: 'Delete {{name}}',
+    personQuestion: 'Delete {{name}}?',
+    personGoes: '{{chats}} and {{readings}} will be removed from this phone.',
+    chats: '{{count, number}} exports',
+    chats_one: '{{count, number}} export',
+    readings: '{{count, number}} readings',
+    readings_one: '{{count, number}} reading',
+    all: 'Delete all history',
+    allQuestion: 'Delete all history?',
+    allGoes:
+      'Every person, all stats and every reading will be removed from this phone, and your consent will be reset. Your subscription stays.',
+    allDone: 'All history deleted',
+  },
+};

@@ -1,0 +1,17 @@
+import { billing } from './billing';
+import { general } from './general';
+import { history } from './history';
+import { importing } from './importing';
+import { patterns } from './patterns';
+import { reading } from './reading';
+import { stats } from './stats';
+
+export const en = {
+  ...general,
+  ...importing,
+  ...stats,
+  patterns,
+  ...reading,
+  ...history,
+  ...billing,
+};

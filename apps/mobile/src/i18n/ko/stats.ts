@@ -1,0 +1,101 @@
+import type { stats as english } from '../en/stats';
+import type { Translated } from '../translations';
+
+export const stats: Translated<typeof english> = {
+  stats: {
+    latestReadings: '최근 분석',
+    messages: {
+      title: '메시지',
+      more: {
+        self: '내가 조금 더 많이 보내요',
+        other: '{{name}} 님이 조금 더 많이 보내요',
+        even: '둘이 비슷하게 보내요',
+      },
+      farMore: { self: '내가 훨씬 많이 보내요', other: '{{name}} 님이 훨씬 많이 보내요' },
+    },
+    reply: {
+      title: '답장 시간(중앙값)',
+      usually: '{{name}} 님의 답장은 보통 {{time}} 걸려요',
+      none: '{{name}} 님이 12시간 안에 답한 적은 없어요',
+    },
+    starts: {
+      title: '선톡 비율',
+      label: '선톡 횟수',
+      self: '대화의 {{share}}를 내가 시작해요',
+      other: '대화의 {{share}}를 {{name}} 님이 시작해요',
+      even: '둘이 비슷하게 먼저 연락해요',
+    },
+    hours: {
+      title: '시간대',
+      headline: '{{hour}}에 가장 활발 · 심야 {{share}}',
+      description: '시간대별 메시지 수',
+      lateNight: '심야: {{from}}~{{to}}',
+    },
+    style: {
+      title: '질문과 이모지',
+      self: '내가 더 자주 질문해요',
+      other: '{{name}} 님이 더 자주 질문해요',
+      even: '둘이 비슷하게 질문해요',
+      none: '둘 다 질문을 하지 않아요',
+      questions: '질문',
+      emoji: '이모지와 이모티콘',
+      stickersUnknown: '이 파일에서는 스티커와 사진을 구분할 수 없어서 스티커로 세지 않았어요.',
+    },
+    weekly: {
+      title: '최근 {{count}}주',
+      up: '예전보다 대화가 늘었어요',
+      down: '예전보다 대화가 줄었어요',
+      steady: '예전과 비슷하게 대화해요',
+      revived: '뜸하다가 다시 활발해졌어요',
+      tooFew: '추세를 보기엔 아직 부족해요',
+      description: '주별 메시지 수',
+      weekOf: '{{date}} 주',
+      lastWeekOf: '{{date}} 주(내보낸 시점까지)',
+    },
+  },
+  change: {
+    lately: '요즘',
+    sinceLastExport: '지난번 내보내기 이후',
+    periods: '{{before}}까지 {{count}}주 → {{after}}까지 {{count}}주',
+    tooShort: '비교하기엔 기간이 너무 짧아요',
+    allSame: '전과 비슷해요',
+    allTooFew: '판단하기엔 메시지가 너무 적어요',
+    same: '비슷함',
+    tooFew: '메시지 부족',
+    amount: { up: '늘어남', down: '줄어듦' },
+    speed: { up: '느려짐', down: '빨라짐' },
+    messages: {
+      label: '메시지',
+      self: { up: '내 메시지가 늘었어요', down: '내 메시지가 줄었어요' },
+      other: { up: '{{name}} 님의 메시지가 늘었어요', down: '{{name}} 님의 메시지가 줄었어요' },
+    },
+    medianReplySec: {
+      label: '답장 시간',
+      self: { up: '내 답장이 느려졌어요', down: '내 답장이 빨라졌어요' },
+      other: { up: '{{name}} 님의 답장이 느려졌어요', down: '{{name}} 님의 답장이 빨라졌어요' },
+    },
+    starts: {
+      label: '선톡 횟수',
+      self: { up: '내 선톡이 늘었어요', down: '내 선톡이 줄었어요' },
+      other: { up: '{{name}} 님의 선톡이 늘었어요', down: '{{name}} 님의 선톡이 줄었어요' },
+    },
+    questionPct: {
+      label: '질문',
+      self: { up: '내 질문이 늘었어요', down: '내 질문이 줄었어요' },
+      other: { up: '{{name}} 님의 질문이 늘었어요', down: '{{name}} 님의 질문이 줄었어요' },
+    },
+  },
+  share: {
+    title: '공유',
+    send: '이미지 공유',
+    showNames: '이름 표시',
+    noMessages: '보이는 그대로 이미지가 돼요. 메시지는 들어가지 않아요.',
+    failed: '이미지를 공유하지 못했어요. 다시 시도해 주세요.',
+    me: '나',
+    them: '상대',
+    pair: '{{self}} & {{other}}',
+    howWeText: '숫자로 본 우리 대화',
+    busiest: '{{hour}}에 가장 활발',
+    disclaimer: '대화 패턴에 대한 AI 분석이며 마음을 확인해 주지는 못해요.',
+  },
+};
