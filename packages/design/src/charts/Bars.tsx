@@ -15,15 +15,17 @@ export interface Bar {
 
 interface BarsProps {
   bars: readonly Bar[];
+  /** The value of a full track; by default, the largest. */
+  max?: number;
 }
 
 export const speakBars = (bars: readonly Bar[]): string =>
   bars.map(({ label, text }) => `${label}: ${text}`).join(', ');
 
 /** Labelled bars on one scale. Three columns keep their tracks equal whatever the text's width. */
-export function Bars({ bars }: BarsProps): ReactElement {
+export function Bars({ bars, max }: BarsProps): ReactElement {
   const colors = useColors();
-  const most = Math.max(...bars.map(bar => bar.value)) || 1;
+  const most = (max ?? Math.max(...bars.map(bar => bar.value))) || 1;
   return (
     <View accessible role="img" aria-label={speakBars(bars)} style={styles.chart}>
       <View style={styles.labels}>
@@ -58,8 +60,8 @@ export function Bars({ bars }: BarsProps): ReactElement {
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: space.md },
-  labels: { gap: space.sm, maxWidth: '32%' },
-  tracks: { flex: 1, gap: space.sm },
+  labels: { gap: space.sm, maxWidth: '50%', flexShrink: 1 },
+  tracks: { flex: 1, minWidth: space.xxl, gap: space.sm },
   track: { flex: 1, justifyContent: 'center' },
   bar: { height: 12, minWidth: 2, borderRadius: radius.pill },
   values: { gap: space.sm, minWidth: 44, alignItems: 'flex-end' },

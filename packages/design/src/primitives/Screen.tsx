@@ -50,7 +50,16 @@ export function Screen({
             {children}
           </ScrollView>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <ScrollView
+            style={styles.footer}
+            contentContainerStyle={styles.footerContent}
+            keyboardShouldPersistTaps="handled"
+            bounces={false}
+          >
+            {footer}
+          </ScrollView>
+        ) : null}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
@@ -69,11 +78,13 @@ const useStyles = themedStyles(colors => ({
   side: { flexDirection: 'row', alignItems: 'center', minWidth: 2 * TOUCH_TARGET },
   actions: { justifyContent: 'flex-end' },
   content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.xl },
+  // With large text a footer could fill the screen, so it scrolls beyond half.
   footer: {
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '50%',
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
+  footerContent: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
 }));

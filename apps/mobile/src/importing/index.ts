@@ -1,0 +1,14 @@
+export { breathe } from './breathe';
+export * from './DateOrderChooser';
+export * from './ExportSteps';
+export type { ImportState, OpenChat } from './importer';
+export * from './messengerApps';
+export * from './participants';
+export * from './PersonChooser';
+export * from './PersonForm';
+export type { ReadChat } from './readFiles';
+export * from './SkippedNote';
+export * from './useChooseFile';
+export * from './useIncomingShares';
+export * from './useOpenChat';
+export * from './useParticipantsForm';

@@ -1,0 +1,45 @@
+import type { MonthPattern } from '@warmread/chat';
+import { Panel, Tabs } from '@warmread/design';
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { useWording } from '../i18n';
+import { SideLines } from '../stats';
+import type { CardProps } from './cardProps';
+
+const MEASURES = ['messages', 'medianReplySec', 'starts'] as const;
+
+const volume = ({ messages }: MonthPattern): number => messages.self + messages.other;
+
+export function MonthsCard({ patterns: { months }, name }: CardProps): ReactElement {
+  const { t, format } = useWording();
+  const [measure, setMeasure] = useState<(typeof MEASURES)[number]>('messages');
+  const busiest = months.reduce((most, month) => (volume(month) > volume(most) ? month : most));
+  const points = useMemo(
+    () =>
+      months.map(month => {
+        const label = format.month(month.month);
+        return { label, title: label, values: month[measure] };
+      }),
+    [months, measure, format]
+  );
+
+  return (
+    <Panel
+      caption={t('patterns.months.title')}
+      headline={t('patterns.months.headline', { month: format.month(busiest.month) })}
+    >
+      <Tabs
+        options={MEASURES}
+        selected={measure}
+        labelOf={option => t(`patterns.months.${option}`)}
+        onSelect={setMeasure}
+      />
+      <SideLines
+        name={name}
+        description={t(`change.${measure}.label`)}
+        points={points}
+        write={measure === 'medianReplySec' ? format.duration : format.number}
+      />
+    </Panel>
+  );
+}

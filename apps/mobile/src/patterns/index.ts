@@ -1,0 +1,2 @@
+export * from './LivePatterns';
+export * from './PatternCards';

@@ -1,0 +1,3 @@
+export * from './runtime';
+export type * from './services';
+export * from './useRuntime';

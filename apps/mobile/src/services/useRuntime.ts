@@ -1,0 +1,16 @@
+import { createContext, use, useSyncExternalStore } from 'react';
+
+import type { Runtime } from './runtime';
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime(): Runtime {
+  const runtime = use(RuntimeContext);
+  if (!runtime) throw new Error('useRuntime needs a RuntimeContext above it');
+  return runtime;
+}
+
+export function useIsOnline(): boolean {
+  const { connectivity } = useRuntime().services;
+  return useSyncExternalStore(connectivity.subscribe, connectivity.isOnline);
+}

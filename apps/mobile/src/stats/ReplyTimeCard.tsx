@@ -1,0 +1,29 @@
+import { Panel, Text } from '@warmread/design';
+import type { ReactElement } from 'react';
+
+import { useWording } from '../i18n';
+import type { CardProps } from './cardProps';
+import { SideColumns } from './sides';
+
+export function ReplyTimeCard({ analysis, name }: CardProps): ReactElement {
+  const { t, format } = useWording();
+  const medians = {
+    self: analysis.stats.medianReplySelfSec,
+    other: analysis.stats.medianReplyOtherSec,
+  };
+  const headline =
+    medians.other === null
+      ? t('stats.reply.none', { name })
+      : t('stats.reply.usually', { name, time: format.duration(medians.other) });
+  return (
+    <Panel caption={t('stats.reply.title')} headline={headline}>
+      <SideColumns name={name} values={medians}>
+        {(seconds, side) => (
+          <Text variant="heading" color={side}>
+            {format.duration(seconds)}
+          </Text>
+        )}
+      </SideColumns>
+    </Panel>
+  );
+}
