@@ -1,0 +1,2 @@
+export * from './apiFailure';
+export * from './readingApi';

@@ -1,0 +1,5 @@
+export * from './PlanChooser';
+export * from './SubscriptionPanel';
+export * from './TierTable';
+export * from './useStorefront';
+export * from './useSubscription';

@@ -1,0 +1,3 @@
+export * from './LanguageChooser';
+export * from './PrivacySummary';
+export * from './YourData';
