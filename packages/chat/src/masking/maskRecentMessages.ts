@@ -4,7 +4,7 @@ import { KIND } from '../chat';
 import type { Messages } from '../chat';
 import { createMasker } from './masker';
 import { SIDE_TOKEN } from './spans';
-import { trimMasked } from './trim';
+import { maskAndTrim } from './trim';
 import type { MaskedMessage, MaskingInput } from './types';
 
 /** Exports step back in time, so a minute's messages aren't always neighbours. */
@@ -47,6 +47,6 @@ export function maskRecentMessages({ chat, self, names }: MaskingInput): MaskedM
   return recentTextIndexes(messages).map(index => {
     const sender = SIDE_TOKEN[messages.sender[index] === self ? 'self' : 'other'];
     const key = sender + placeInTime(messages, index);
-    return { key, sender, ...trimMasked(mask(messages.textAt(index).trim())) };
+    return { key, sender, ...maskAndTrim(messages.textAt(index).trim(), mask) };
   });
 }

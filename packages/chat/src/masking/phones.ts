@@ -2,13 +2,14 @@ import { blankOut, findAll } from './spans';
 import type { Found, Mask } from './spans';
 
 /** Seven or more digits, with whatever people put between a number's groups. */
-const DIGIT_RUN = /(?:\((?=\+?\d{1,5}\)))?\+?\d(?:[ \t.()/_~·・•ー\u1173-]{0,3}\d){6,}/g;
+const DIGIT_RUN = /(?:\((?=\+?\d{1,5}\)))?\+?\d(?:(?:,|[ \t.()/_~·・•ー\u1173-]{0,3})\d){6,}/g;
 
 const DAY = '(?:0?[1-9]|[12]\\d|3[01])';
 const MONTH = '(?:0?[1-9]|1[0-2])';
 /** Gregorian, Persian or Buddhist. */
 const YEAR = '(?:19\\d\\d|20\\d\\d|140\\d|25[67]\\d)';
 const HOUR = '(?:[01]?\\d|2[0-4])';
+const CENTS = '(?:,\\d\\d)?';
 
 const dayAndMonth = (gap: string): string => `(?:${DAY}${gap}${MONTH}|${MONTH}${gap}${DAY})`;
 
@@ -17,12 +18,13 @@ const fullDate = (gap: string): string =>
   `(?<!\\d${gap})(?:${YEAR}${gap}${MONTH}${gap}${DAY}|${dayAndMonth(gap)}${gap}${YEAR})(?!${gap}\\d)`;
 
 /** No phone number looks like these, so they stay whatever stands next to them. */
-const DATE_OR_TIME = new RegExp(
+const DATE_TIME_OR_AMOUNT = new RegExp(
   `(?=\\d)(?<![\\d+])(?:${[
     ...['-', '/', '\\.', ' '].map(fullDate),
     `${YEAR}\\. ${MONTH}\\. ${DAY}`,
     `${DAY}\\. ${MONTH}\\. ${YEAR}`,
     `${HOUR}(?::[0-5]\\d){1,2}`,
+    '(?<!\\d,)[1-9]\\d{0,2}(?:,\\d{2,3}){0,4},\\d{3}(?!,\\d)',
   ].join('|')})(?!\\d)`,
   'g'
 );
@@ -36,15 +38,15 @@ const SHORT_DATE_OR_AMOUNT = new RegExp(
     `${HOUR}\\.[0-5]\\d`,
     // Nine digits in threes are how much of Europe writes a mobile number: only round sums stay.
     ...['\\.', ' '].flatMap(gap => [
-      `[1-9]\\d?(?:${gap}\\d{3}){1,2}`,
-      `[1-9]\\d{0,2}(?:${gap}\\d{3}){0,3}${gap}000`,
+      `[1-9]\\d?(?:${gap}\\d{3}){1,2}${CENTS}`,
+      `[1-9]\\d{0,2}(?:${gap}\\d{3}){0,3}${gap}000${CENTS}`,
     ]),
   ].join('|')})$`
 );
 
 const CURRENCY_BEFORE = /(?:[$€£¥₩₹₽₺₫฿]|\b(?:rp|rs|usd|eur)\.?) ?$/;
-const CURRENCY_AFTER = /^(?:,\d\d)? ?(?:[$€£¥₩₹₽₺₫฿원円元]|(?:won|yen|usd|euros?|eur|vnd)\b)/;
-const THOUSANDS = /^[1-9]\d{0,2}(?:[. ]\d{3})+$/;
+const CURRENCY_AFTER = /^ ?(?:[$€£¥₩₹₽₺₫฿원円元]|(?:won|yen|usd|euros?|eur|vnd)\b)/;
+const THOUSANDS = /^[1-9]\d{0,2}(?:[. ]\d{3})+(?:,\d\d)?$/;
 const CURRENCY_REACH = 10;
 
 function isPrice({ text: run, start, end }: Found, text: string): boolean {
@@ -64,7 +66,7 @@ function isDatesOrAmounts(run: string): boolean {
 
 /** The phone numbers in a folded text, in order. */
 export function findPhones(text: string): Mask[] {
-  return findAll(blankOut(text, findAll(text, DATE_OR_TIME)), DIGIT_RUN)
+  return findAll(blankOut(text, findAll(text, DATE_TIME_OR_AMOUNT)), DIGIT_RUN)
     .filter(run => !isDatesOrAmounts(run.text) && !isPrice(run, text))
     .map(({ start, end }) => ({ start, end, token: '[PHONE]' }));
 }

@@ -49,7 +49,7 @@ function createTextReader({ messages, stretches }: Selection, requiredFlags: num
 }
 
 function addTokens(counts: Counts, tokens: readonly string[]): void {
-  for (const token of tokens) addCount(counts, token, 1);
+  tokens.forEach(token => addCount(counts, token, 1));
 }
 
 /**
@@ -65,8 +65,8 @@ export async function countTokens(
   const counts: BySender<Counts> = [new Map<string, number>(), new Map<string, number>()];
   const readTexts = createTextReader(selection, requiredFlags);
   for (let texts = readTexts(); texts; texts = readTexts()) {
-    addTokens(counts[0], split(texts[0].join('\n')));
-    addTokens(counts[1], split(texts[1].join('\n')));
+    addTokens(counts[0], split(texts[0].join(' ')));
+    addTokens(counts[1], split(texts[1].join(' ')));
     await pause();
   }
   return counts;

@@ -12,12 +12,12 @@ export interface WordCount {
 }
 
 const TOP_WORDS = 10;
-const KEYS_PER_BATCH = 500;
+const KEYS_PER_BATCH = 200;
 /** LINE and KakaoTalk export their own emoji as a word in brackets. */
 const PLACEHOLDER = /\([^\s()]{1,20}\)/g;
 
 function splitAtSpaces(text: string): string[] {
-  return text.toLowerCase().replace(PLACEHOLDER, ' ').match(/\S+/g) ?? [];
+  return text.toLowerCase().replace(PLACEHOLDER, ' ').replaceAll('\n', ' ').split(' ');
 }
 
 /** Passes each key's count on to the keys that it turns into. */
@@ -50,8 +50,9 @@ export async function topWords(
   const top: WordCount[][] = [];
   for (const tokens of await countTokens(selection, pause, splitAtSpaces)) {
     const written = await recount(tokens, wordsIn, pause);
+    const isKnown = (word: string): boolean => written.has(word) || wordsIn(word).length === 0;
     const stemOf = (word: string): string[] => {
-      const stem = withoutKoreanParticle(word, written);
+      const stem = withoutKoreanParticle(word, isKnown);
       return stem === word ? [word] : wordsIn(stem);
     };
     const frequent = mostFrequent(await recount(written, stemOf, pause), TOP_WORDS);

@@ -5,17 +5,14 @@ export const KOREAN_PARTICLES =
 const LAST_PARTICLE = new RegExp(`(?:${KOREAN_PARTICLES.join('|')})$`);
 
 /**
- * 영화를 becomes 영화, provided that the stem is also used bare or with another particle. That
+ * 영화를 becomes 영화, provided that the stem is also known bare or with another particle. That
  * leaves 고양이 whole.
  */
-export function withoutKoreanParticle(
-  word: string,
-  used: { has: (word: string) => boolean }
-): string {
+export function withoutKoreanParticle(word: string, isKnown: (word: string) => boolean): string {
   const stem = word.replace(LAST_PARTICLE, '');
   if (stem === word || stem.length < 2) return word;
   const isStem = ['', ...KOREAN_PARTICLES].some(
-    particle => stem + particle !== word && used.has(stem + particle)
+    particle => stem + particle !== word && isKnown(stem + particle)
   );
   return isStem ? stem : word;
 }

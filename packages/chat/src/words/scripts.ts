@@ -9,3 +9,10 @@ export const SOUTHEAST_ASIAN = '\\u0e01-\\u0eff\\u1000-\\u109f\\u1780-\\u17ff';
 
 /** Scripts in which a word touches its neighbours or, in Korean, its particles. */
 export const UNSPACED = HAN + HIRAGANA + KATAKANA + HANGUL + JAMO + SOUTHEAST_ASIAN;
+
+const NOT_SPACED_WORD = new RegExp(`[${UNSPACED}]+|'(?<=[a-z]')(?:s|m|d|ll|re|ve)\\b`, 'g');
+
+/** Blanks those scripts and endings such as 's in lower-case text, keeping every offset. */
+export function onlySpacedWords(text: string): string {
+  return text.replace(NOT_SPACED_WORD, found => ' '.repeat(found.length));
+}

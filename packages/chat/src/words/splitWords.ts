@@ -1,4 +1,4 @@
-import { HAN, HANGUL, KATAKANA, SOUTHEAST_ASIAN, UNSPACED } from './scripts';
+import { HAN, HANGUL, KATAKANA, SOUTHEAST_ASIAN, onlySpacedWords } from './scripts';
 import { stopWordsOf } from './stopWords';
 
 /** Words that fill every chat, and that lists made from written prose leave out. */
@@ -9,10 +9,8 @@ const FILLERS = [
 ];
 
 const LINK_OR_HANDLE = /:\/\/|www\.|@\w|\w\.[a-z]{2,}/;
-const UNSPACED_LETTER = new RegExp(`[${UNSPACED}]`, 'g');
 const SPACED_WORD = /\p{L}[\p{L}\p{M}]+(?:'\p{L}+)?/gu;
 const NEGATION_OR_LAUGH = /n't$|^a?(?:h[aei]|j[aej]|k|х[аи]){2,}h?$/;
-const CONTRACTION = /'(?:s|m|d|ll|re|ve)\b/g;
 
 const KOREAN_WORD = new RegExp(`[${HANGUL}]{2,}`, 'g');
 /** Hiragana mostly spells grammar, so what is left between it is the nouns. */
@@ -46,10 +44,9 @@ export function createWordSplitter(language: string): (token: string) => string[
 
   return token => {
     if (LINK_OR_HANDLE.test(token)) return [];
-    const spaced = token.replace(UNSPACED_LETTER, ' ');
-    const plain = spaced.replace(/’/g, "'").replace(CONTRACTION, '');
+    const spaced = onlySpacedWords(token.replace(/’/g, "'"));
     return [
-      ...(plain.match(SPACED_WORD) ?? []),
+      ...(spaced.match(SPACED_WORD) ?? []),
       ...(spaced === token ? [] : unspacedWords(token)),
     ].filter(
       word => word.length <= LONGEST_WORD && !stopWords.has(word) && !NEGATION_OR_LAUGH.test(word)

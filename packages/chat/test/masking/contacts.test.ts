@@ -32,6 +32,7 @@ describe('phone numbers', () => {
     '5️⃣5️⃣5️⃣0143',
     '202\u00a0555\u200b0143',
     '20260314',
+    '010,0000,4821',
   ])('masks %s', number => {
     expect(maskText(`call ${number}, ok?`)).toBe('call [PHONE], ok?');
   });
@@ -64,6 +65,8 @@ describe('phone numbers', () => {
     "1'250'000",
     '€123.456.789',
     '123456',
+    '12.345,67',
+    '1,000,000-2,000,000',
   ])('keeps %s', figure => {
     expect(maskText(`it is ${figure} now`)).toBe(`it is ${figure} now`);
   });

@@ -98,6 +98,14 @@ describe('trimming', () => {
     expect(message).toMatchObject({ text: '!'.repeat(497), masks: [] });
   });
 
+  it('masks a number that follows a link of any length', () => {
+    for (let length = 1960; length < 2000; length++) {
+      const text = `https://example.com/${'x'.repeat(length)} 202 555 0143 ${'so '.repeat(3000)}`;
+
+      expect(maskText(text)).toMatch(/^\[LINK\] \[PHONE\] so so/);
+    }
+  });
+
   it('keeps what masking made room for', () => {
     expect(maskText(`https://example.com/${'x'.repeat(60_000)} see?`)).toBe('[LINK] see?');
   });

@@ -56,6 +56,8 @@ function partialForms(part: string, stopWords: ReadonlySet<string>): string[] {
   const letters = part.match(LETTER_WITH_MARKS) ?? [];
   return [
     ...piecesOf(letters, MIN_PARTIAL).filter(piece => !stopWords.has(piece)),
+    // さくら becomes さくちゃん.
+    `${letters.slice(0, 2).join('')}(?=${HAN_TITLE})`,
     ...(ALL_HANGUL.test(part) ? koreanForms(letters) : []),
     ...(ALL_HAN.test(part) ? hanForms(letters) : []),
   ];

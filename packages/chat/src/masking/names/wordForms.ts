@@ -4,6 +4,7 @@ import {
   DIMINUTIVE_ENDING,
   FAMILIAR_ENDING,
   FLEETING_VOWEL,
+  FULL_NAME_ENDING,
   PREFIX,
   SHORT_FORM,
 } from './endings';
@@ -49,6 +50,7 @@ function isFamiliarForm({ text, capital }: Word, part: NamePart): boolean {
   if (part.text.length < MIN_PARTIAL && capital !== 'midSentence') return false;
   return (
     follows(part.text, FAMILIAR_ENDING, text) ||
+    follows(part.text, FULL_NAME_ENDING, text) ||
     follows(part.text + part.text.slice(-1), FAMILIAR_ENDING, text) ||
     part.stems.some(stem => follows(stem, DIMINUTIVE_ENDING, text))
   );
@@ -70,6 +72,12 @@ function isShortForm({ text, capital }: Word, part: NamePart): boolean {
   return petEnding.startsWith('i') || part.text.startsWith(stem);
 }
 
+/** A proper noun that is the start of the name but for its end: Dave, Nick, Наташа. */
+function isRespelled({ text, capital }: Word, part: NamePart): boolean {
+  if (capital !== 'midSentence' || text.length <= MIN_PARTIAL) return false;
+  return part.text.startsWith(text.slice(0, text.length < UNMISTAKABLE ? -1 : -2));
+}
+
 /** The fewer signs that a word is a name, the more of the name it must hold: Tim and time. */
 function isDeclension({ text, capital, declines }: Word, part: NamePart): boolean {
   const shortestStem = declines ? 2 : { midSentence: 3, opening: 4, none: 5 }[capital];
@@ -89,4 +97,11 @@ function holdsName({ text }: Word, part: NamePart): boolean {
 }
 
 /** The ways in which a word can stand for a part of a name, the surest first. */
-export const WORD_FORMS = [isPartial, isFamiliarForm, isDeclension, isShortForm, holdsName];
+export const WORD_FORMS = [
+  isPartial,
+  isFamiliarForm,
+  isDeclension,
+  isShortForm,
+  isRespelled,
+  holdsName,
+];

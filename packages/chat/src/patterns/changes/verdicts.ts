@@ -2,8 +2,8 @@ import { percent } from '../../stats/rules';
 import { MINUTE } from '../../time/units';
 import type { Change, DailyTotal, ReplySummary, Verdict } from '../schema';
 
-/** The least there must be to judge by. Totals are of both periods; the rest, of each. */
-export const ENOUGH = { messageTotal: 20, startTotal: 8, messages: 20, replies: 8 };
+/** The least that one side must have in each period for its rate or its median to be judged. */
+const ENOUGH = { messages: 20, replies: 8 };
 
 /** A difference of this many standard errors comes by chance about once in twenty. */
 const STANDARD_ERRORS = 2;
@@ -24,11 +24,11 @@ function judgeByVariance(before: number, after: number, variance: number): Verdi
   return judge(before, after, Math.abs(after - before) > STANDARD_ERRORS * Math.sqrt(variance));
 }
 
-export function changeInTotal(earlier: DailyTotal, later: DailyTotal, enough: number): Change {
+export function changeInTotal(earlier: DailyTotal, later: DailyTotal, isEnough: boolean): Change {
   const [before, after] = [earlier.total, later.total];
-  // However even the days were, a count varies at least as much as independent events do.
-  const variance = Math.max(earlier.variance + later.variance, before + after);
-  const verdict = before + after < enough ? 'tooFew' : judgeByVariance(before, after, variance);
+  // A few days can be even by luck, so a count is taken to vary at least as coin tosses do.
+  const variance = Math.max(earlier.variance + later.variance, (before + after) / 2);
+  const verdict = isEnough ? judgeByVariance(before, after, variance) : 'tooFew';
   return { before, after, verdict };
 }
 
