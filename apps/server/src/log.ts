@@ -1,4 +1,4 @@
-import { type DestinationStream, type Logger, pino } from 'pino';
+import { destination, type DestinationStream, type Logger, pino } from 'pino';
 
 export type { Logger };
 
@@ -6,8 +6,12 @@ export type { Logger };
 const ERROR_FIELDS = ['code', 'type', 'status', 'httpStatusCode', 'apiError', 'requestID'];
 const IDENTIFIER = /^[\w.-]{1,64}$/;
 
-export function createLog(level: string, destination?: DestinationStream): Logger {
-  return pino({ level, timestamp: pino.stdTimeFunctions.isoTime }, destination);
+/** JSON lines, by default on stdout and without making a request wait for them. */
+export function createLog(
+  level: string,
+  stream: DestinationStream = destination({ sync: false })
+): Logger {
+  return pino({ level, timestamp: pino.stdTimeFunctions.isoTime }, stream);
 }
 
 /**

@@ -36,9 +36,7 @@ const toPem = (key: Buffer | string) =>
 
 const coreSchema = z
   .object({
-    DATABASE_URL: text.pipe(
-      z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' })
-    ),
+    DATABASE_URL: text.regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address'),
     WARMREAD_API_HOST: text.optional(),
     WARMREAD_API_PORT: wholeNumber(0, 65_535).default(8787),
     WARMREAD_DATABASE_CONNECTIONS: wholeNumber(1, 1_000).default(10),

@@ -1,4 +1,6 @@
-import { Kysely, PostgresDialect } from 'kysely';
+import { hash } from 'node:crypto';
+
+import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 
 import { StartupError } from '../errors';
@@ -11,6 +13,23 @@ interface ConnectOptions {
   url: string;
   connections: number;
   queryTimeoutMs?: number;
+}
+
+/**
+ * Lends Kysely a client that does two things its own driver doesn't. Statements get a name, so
+ * PostgreSQL plans each once, where planning a reservation takes longer than running it. And a
+ * connection is dropped after a failure, since one that timed out is still waiting for its answer.
+ */
+function lend(client: pg.PoolClient): PostgresPoolClient {
+  let failed = false;
+  const query = (text: string, values: unknown[]) =>
+    client.query({ name: hash('sha1', text), text, values }).catch((error: unknown) => {
+      failed = true;
+      throw error;
+    });
+  const release = (destroy?: boolean) => client.release(destroy || failed);
+  // Kysely's type also has a form of `query` for cursors, which it uses only if given one.
+  return { query, release } as unknown as PostgresPoolClient;
 }
 
 export function connect({ url, connections, queryTimeoutMs }: ConnectOptions): Database {
@@ -26,7 +45,9 @@ export function connect({ url, connections, queryTimeoutMs }: ConnectOptions): D
   const carryOn = () => {};
   pool.on('error', carryOn);
   pool.on('connect', client => client.on('error', carryOn));
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+
+  const lender = { connect: () => pool.connect().then(lend), end: () => pool.end() };
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool: lender }) });
 }
 
 /** Gives the driver's reason, which never holds the password, in place of the address. */

@@ -1,6 +1,5 @@
 import { reportRequestSchema } from '@warmread/contracts';
-import { type Context, Hono } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
+import { Hono } from 'hono';
 
 import { Refusal } from '../errors';
 import type { Health } from '../health';
@@ -10,13 +9,11 @@ import type { Readings } from '../readings';
 import type { Reports } from '../reports';
 import type { CoreSettings } from '../settings';
 import type { Callers } from '../subscribers';
+import { limitBody } from './bodyLimit';
 import { answerFailure } from './failures';
 import { limitRate } from './rateLimit';
 import { logRequests } from './requestLog';
 import { readBody, readIdentity, readOrder } from './requests';
-
-/** Fits the longest valid request, even with every character escaped. */
-const MAX_BODY_BYTES = 256 * 1024;
 
 /** `/quota` is one address for every user, so a cache would hand one user's count to the next. */
 const UNCACHED = { 'Cache-Control': 'no-store' };
@@ -35,11 +32,10 @@ interface AppOptions {
 export function createApp(options: AppOptions): Hono {
   const { callers, quotas, readings, reports, checkHealth, rateLimit, log, now } = options;
   const onError = answerFailure(now);
-  const refuseAs = (code: Refusal['code']) => (c: Context) => onError(new Refusal(code), c);
 
   const app = new Hono();
   app.onError(onError);
-  app.notFound(refuseAs('notFound'));
+  app.notFound(c => onError(new Refusal('notFound'), c));
   app.use(logRequests(log));
 
   // Ahead of the rate limit, which a load balancer's probes would use up.
@@ -51,7 +47,7 @@ export function createApp(options: AppOptions): Hono {
   });
 
   app.use(limitRate(rateLimit, now));
-  app.use(bodyLimit({ maxSize: MAX_BODY_BYTES, onError: refuseAs('tooLarge') }));
+  app.use(limitBody);
 
   app.post('/readings', async c => c.json(await readings.create(await readOrder(c))));
 

@@ -35,8 +35,9 @@ function readLanguage(c: Context): string {
   });
 }
 
+/** From the raw request, since `c.req.json` would keep the text until the model has answered. */
 export async function readBody<T>(c: Context, schema: z.ZodType<T>): Promise<T> {
-  return validate(schema, await c.req.json().catch(() => undefined));
+  return validate(schema, await c.req.raw.json().catch(() => undefined));
 }
 
 /** The subscriber ID goes unread: it is only a claim, and the proof shows the real one. */

@@ -46,6 +46,8 @@ export function createAnthropicModel({ apiKey, baseURL, model }: AnthropicSettin
     // Both can record request bodies.
     logLevel: 'off',
     openTelemetry: false,
+    // Messages go to this address only. `fetch` then keeps no spare copy of them for a redirect.
+    fetchOptions: { redirect: 'error', window: null },
   });
   let health: ModelHealth = 'ok';
 

@@ -26,14 +26,12 @@ const outputSchema = z.object({
   keepInMind: text().min(1),
 });
 
-const { parse, ...format } = zodOutputFormat(outputSchema);
-
 /** The same for every request: the provider caches it, so it must hold nobody's data. */
-export const OUTPUT_FORMAT = format;
+export const OUTPUT_FORMAT = zodOutputFormat(outputSchema);
 
 export function parseDraft(json: string): Draft {
   try {
-    const { reason1, reason2, reason3, nextMessage, ...rest } = parse(json);
+    const { reason1, reason2, reason3, nextMessage, ...rest } = OUTPUT_FORMAT.parse(json);
     return { ...rest, reasons: [reason1, reason2, reason3], nextMessage: nextMessage || null };
   } catch {
     throw new Fault('malformedOutput');

@@ -9,7 +9,7 @@ export interface Periods {
 
 const isoDay = (date: Date) => date.toISOString().slice(0, 10);
 
-export function periodsAt(moment: Date): Periods {
+function computePeriods(moment: Date): Periods {
   const [year, month, day] = [moment.getUTCFullYear(), moment.getUTCMonth(), moment.getUTCDate()];
   return {
     today: isoDay(moment),
@@ -18,6 +18,14 @@ export function periodsAt(moment: Date): Periods {
     nextDay: new Date(Date.UTC(year, month, day + 1)),
     nextMonth: new Date(Date.UTC(year, month + 1)),
   };
+}
+
+let latest = computePeriods(new Date());
+
+/** Each request asks several times, and the answer changes once a day. */
+export function periodsAt(moment: Date): Periods {
+  if (moment < latest.dayStart || moment >= latest.nextDay) latest = computePeriods(moment);
+  return latest;
 }
 
 export function before(moment: Date, ms: number): Date {

@@ -11,19 +11,15 @@ export async function purgeOldCounters(database: Database, at: Date): Promise<vo
   await database.deleteFrom('free_calls').where('day', '<', today).execute();
 
   // A whole month goes at once, so batches keep each statement short.
+  const batch = database
+    .selectFrom('model_calls')
+    .select(['subject', 'number'])
+    .where('day', '<', firstOfMonth)
+    .limit(BATCH_ROWS)
+    .$asTuple('subject', 'number');
   const deleteBatch = database
     .deleteFrom('model_calls')
-    .where(({ eb, refTuple, selectFrom }) =>
-      eb(
-        refTuple('subject', 'number'),
-        'in',
-        selectFrom('model_calls')
-          .select(['subject', 'number'])
-          .where('day', '<', firstOfMonth)
-          .limit(BATCH_ROWS)
-          .$asTuple('subject', 'number')
-      )
-    );
+    .where(eb => eb(eb.refTuple('subject', 'number'), 'in', batch));
   let deleted;
   do {
     deleted = (await deleteBatch.executeTakeFirst()).numDeletedRows;

@@ -1,34 +1,43 @@
 import { OTHER_PERSON_TOKEN } from '@warmread/contracts';
 
+const { raw } = String;
 const pattern = (source: string) => new RegExp(source, 'gu');
 
-/** Words that make a letter a label and not a person: plan B, an A, B형. */
-const LABEL_BEFORE = String.raw`(?:\b(?:[Pp]lano?|[Oo]ption|[Vv]itamina?|[Tt]ype|[Gg]ate|[Tt]erminal|[Ss]ide|an?|or)|플랜|비타민|プラン|ビタミン) ?`;
-const LABEL_AFTER = '[형급型級]| or ';
-const JOINED = String.raw`[\p{sc=Latin}\p{N}&+/{}\-]`;
+/** `{B}` and its near misses. */
+const BRACKETED_B = raw`\{+[Bb]\}+|\[B\]`;
 
-/** The bare letter that masking puts in place of a name. */
-const bare = (letter: string) =>
-  `(?<!${JOINED}|${LABEL_BEFORE})${letter}(?!${JOINED}|${LABEL_AFTER})`;
+/** `[PHONE]`, `{A}`, or a blank of the model's own such as `[restaurant name]`. */
+const PLACEHOLDER = raw`\[[\p{L} ]+\]|\{\p{L}+\}`;
 
-const OTHER_PERSON = String.raw`(?:\{+[Bb]\}+|\[B\]|${bare('B')})`;
+/** What makes a letter part of something else: B&B, A+, L.A., plan B, B형. */
+const JOINER = raw`[\p{sc=Latin}\p{N}&+/{}\-]`;
+const LABEL = raw`(?:\b(?:[Pp]lano?|[Oo]ption|[Vv]itamina?|[Gg]ate)|플랜|비타민|プラン|ビタミン) ?`;
+const alone = (letter: string) =>
+  raw`(?<!${JOINER}|[A-Z]\.|${LABEL})${letter}(?!${JOINER}|\.[A-Z]|[형급型級])`;
+
+/** Small talk has more innocent letters than a reading has: an A, A or B, the Cardi B video. */
+const asName = (letter: string) =>
+  raw`(?<!\b(?:an?|or) )${alone(letter)}(?! or |(?<=\p{Ll} \p{Lu}\p{Ll}+ .) \p{Ll})`;
+
+const PAUSE = raw`\s*(?:[,.!?~…、。！？〜\p{Extended_Pictographic}]|$)`;
 const HONORIFIC = '(?:(?:さん|ちゃん|くん|君)[はも]?| ?[씨님][은는도]?|[아야])';
-const PAUSE = String.raw`\s*(?:[,.!?~…、。！？〜\p{Extended_Pictographic}]|$)`;
-const ADDRESS = `${OTHER_PERSON}(?:${HONORIFIC}(?![のとにがを가-힣])|(?=${PAUSE}))`;
+/** After these, the name is part of the sentence's grammar and can't simply go. */
+const PARTICLE = '[のとにがを가-힣]';
 
-const ANY_OTHER_PERSON = pattern(OTHER_PERSON);
-const OPENING_ADDRESS = pattern(String.raw`(?<=^|[.!?] |[。！？])${ADDRESS}[,.!~、！〜\s]*`);
-const GREETED = pattern(String.raw`(?<=\b(?:[Hh]ey+|[Hh]i+|[Hh]ello)),? ${OTHER_PERSON}(?= )`);
-const LATER_ADDRESS = pattern(`[,、]? ?${ADDRESS}`);
-
+const OTHER_PERSON = `(?:${BRACKETED_B}|${asName('B')})`;
+const ADDRESS = `${OTHER_PERSON}(?:${HONORIFIC}(?!${PARTICLE})|(?=${PAUSE}))`;
 /** "A" is also a word in many languages, so it is the user only where no word follows it. */
-const USER = String.raw`(?<!\.)${bare('A')}(?=${PAUSE}|['’]s|[\p{sc=Hangul}\p{sc=Hiragana}])`;
-const PLACEHOLDER = String.raw`\[[\p{L} ]+\]|\{\p{L}+\}`;
+const USER = raw`${asName('A')}(?=${PAUSE}|['’]s|[\p{sc=Hangul}\p{sc=Hiragana}])`;
+
+const B_IN_PROSE = pattern(`${BRACKETED_B}|${alone('B')}`);
+const OPENING_ADDRESS = pattern(raw`(?<=^|[.!?] |[。！？])${ADDRESS}[,.!~、！〜\s]*`);
+const GREETED = pattern(raw`(?<=\b(?:[Hh]ey+|[Hh]i+|[Hh]ello)),? ${OTHER_PERSON}(?= )`);
+const LATER_ADDRESS = pattern(`[,、]? ?${ADDRESS}`);
 const ANY_TOKEN = pattern(`${OTHER_PERSON}|${USER}|${PLACEHOLDER}`);
 
 /** Turns the model's slips, such as a bare B, into the token that the phone replaces. */
 export function normalizeOtherPerson(text: string): string {
-  return text.replace(ANY_OTHER_PERSON, OTHER_PERSON_TOKEN);
+  return text.replace(B_IN_PROSE, OTHER_PERSON_TOKEN);
 }
 
 /** "Hey {B}, free later?" says the same without the name. */
@@ -36,6 +45,6 @@ export function dropFormsOfAddress(message: string): string {
   return message.replace(OPENING_ADDRESS, '').replace(GREETED, '').replace(LATER_ADDRESS, '');
 }
 
-export function hasMaskToken(text: string): boolean {
-  return text.search(ANY_TOKEN) >= 0;
+export function hasMaskToken(message: string): boolean {
+  return message.search(ANY_TOKEN) >= 0;
 }

@@ -12,8 +12,8 @@ const OMISSION = '[…]';
 
 /** In a script without spaces, each character stands for a word. */
 const UNSPACED = String.raw`[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}ー]`;
-const LETTER = String.raw`(?:(?!${UNSPACED})[\p{L}\p{N}]\p{M}*)`;
-const WORD = new RegExp(`${UNSPACED}|${LETTER}+`, 'gu');
+const LETTER = String.raw`[[\p{L}\p{M}\p{N}]--${UNSPACED}--\p{Variation_Selector}]`;
+const WORD = new RegExp(`${UNSPACED}|${LETTER}+`, 'gv');
 
 /** A character of these is a whole syllable, and says as much as two letters. */
 const SYLLABLE = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}]/gu;

@@ -6,12 +6,12 @@ import { dropFormsOfAddress, hasMaskToken, normalizeOtherPerson } from './maskTo
 import { createQuoteRemover, type QuoteLengths, type QuoteRemover } from './quotes';
 
 /** A word as short as "no" or "stop" may stay: a warning in the summary can depend on it. */
-const QUOTE_IN_PROSE: QuoteLengths = { inQuotationMarks: 8, wholeMessage: 20, anyPassage: 30 };
+const QUOTE_IN_PROSE: QuoteLengths = { inQuotationMarks: 7, wholeMessage: 20, anyPassage: 30 };
 
 /** A good reply names the place or the film that the chat was about, so it may share more. */
 const QUOTE_IN_REPLY: QuoteLengths = { inQuotationMarks: 20, wholeMessage: 30, anyPassage: 50 };
 
-const sentences = new Intl.Segmenter('en', { granularity: 'sentence' });
+const SENTENCE_BREAK = /(?<=[.!?…]["'”’)]?\s|[。！？\n])/u;
 
 /** Keeps the sentences that can be sent as they are. */
 function toSendable(message: string, removeQuotes: QuoteRemover): string {
@@ -19,10 +19,7 @@ function toSendable(message: string, removeQuotes: QuoteRemover): string {
     !hasMaskToken(text) && removeQuotes(text, QUOTE_IN_REPLY) === text;
   if (isSendable(message)) return message;
 
-  const rest = Array.from(sentences.segment(dropFormsOfAddress(message)), part => part.segment)
-    .filter(isSendable)
-    .join('')
-    .trim();
+  const rest = dropFormsOfAddress(message).split(SENTENCE_BREAK).filter(isSendable).join('').trim();
   // No message at all would read as advice to send nothing, which the model didn't give.
   if (!rest || !isSendable(rest)) throw new Fault('unusableNextMessage');
   return rest;

@@ -6,17 +6,20 @@ import type { Store } from './store';
 /** Apple's proof is a JWS: three parts, the first a JSON object. Google's token is opaque. */
 const SIGNED_TRANSACTION = /^eyJ[\w-]*\.[\w-]*\.[\w-]*$/;
 
-/** Both real stores as one. The proofs of a store that has no settings earn nothing. */
-export function createAppStores({ apple, google }: Pick<Settings, 'apple' | 'google'>): Store {
-  const appleStore = apple && createAppleStore(apple);
-  const googleStore =
-    google &&
-    createGoogleStore({ credentials: serviceAccountCredentials(google), now: () => new Date() });
-
+/** Sends each proof to the store that it came from. A missing store's proofs earn nothing. */
+export function combineStores({ apple, google }: { apple?: Store; google?: Store }): Store {
   return {
     async verify(proof, signal) {
-      const store = SIGNED_TRANSACTION.test(proof) ? appleStore : googleStore;
+      const store = SIGNED_TRANSACTION.test(proof) ? apple : google;
       return store ? store.verify(proof, signal) : null;
     },
   };
+}
+
+export function createAppStores({ apple, google }: Pick<Settings, 'apple' | 'google'>): Store {
+  const credentials = google && serviceAccountCredentials(google);
+  return combineStores({
+    apple: apple && createAppleStore(apple),
+    google: credentials && createGoogleStore({ credentials, now: () => new Date() }),
+  });
 }
