@@ -179,7 +179,8 @@ describe('the server carries on, having counted nothing', () => {
 
   it('after its connection goes silent', async () => {
     const { proxy, user } = await startBehindProxy({ WARMREAD_DATABASE_CONNECTIONS: '1' });
-    await Promise.all([user.quota(), user.quota()]);
+    // The purge at start-up takes turns with these, so it is done before the connection dies.
+    await user.quota();
     await user.quota();
     proxy.stall();
     expect(await user.read()).toMatchObject(BUSY);

@@ -1,5 +1,6 @@
 import { quotaStatusSchema } from '@warmread/contracts';
 import fc from 'fast-check';
+import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
 import { errorAnswer, readingAnswer } from '../../../dev/server/harness';
@@ -150,6 +151,15 @@ describe('old counters', () => {
     await eventually(() => world.rows('model_calls')).toHaveLength(2);
     expect(await world.rows('free_calls')).toHaveLength(1);
     expect(await user.quota()).toMatchObject({ dayUsed: 1, monthUsed: 2 });
+  });
+
+  it('all go, however many batches that takes', async () => {
+    await sql`
+      insert into model_calls (subject, number, slot, day, state, started_at)
+      select 'install:' || n, 1, 1, '2026-02-10', 'counted', '2026-02-10'
+      from generate_series(1, 12000) as n`.execute(world.database);
+    await purgeOldCounters(world.database, world.now());
+    expect(await world.rows('model_calls')).toEqual([]);
   });
 
   it('outlast the first minutes of a month, when a reading may still need them', async () => {

@@ -46,10 +46,14 @@ async function onlyRow<Row>(database: Database, query: RawBuilder<Row>): Promise
 }
 
 /**
- * Checks every limit and reserves a call, in one statement with no lock.
+ * Checks every limit and reserves a call, in one statement.
  *
  * The primary key is what makes it exact. A call takes the number after the last one that it saw,
  * so of two requests that saw the same rows only one can insert, and the other must look again.
+ * Only the ceiling on all free calls is loose: statements that run at the same instant all pass it.
+ *
+ * A repeat is a request with exactly one live, recent call of the same fingerprint. It joins that
+ * call's slot, so it needs no room in the quota. A third such request is a new reading.
  */
 export function tryReserve(database: Database, claim: Claim, at: Date): Promise<Attempt> {
   const { subject, fingerprint, limits } = claim;

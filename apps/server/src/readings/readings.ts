@@ -33,8 +33,8 @@ interface ReadingsOptions {
 }
 
 /**
- * Only the same request under the same key is a repeat. The key is random and never stored, so the
- * fingerprint can't be used to test a guess at the content.
+ * Only the same request under the same key is a repeat. The key is random and isn't kept here, so
+ * the fingerprint can't be used to test a guess at the content.
  */
 function fingerprintOf({ idempotencyKey, request }: ReadingOrder): string | null {
   if (!idempotencyKey) return null;
