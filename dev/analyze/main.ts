@@ -52,7 +52,7 @@ async function analyze(file: string): Promise<object> {
       process.exitCode = EXIT.misused;
       return { file, error: 'unknownSelf' };
     }
-    return mode ? payloadFor(chat, self, mode) : { file, ...describeChat(chat, self) };
+    return mode ? payloadFor(chat, self, mode) : { file, ...(await describeChat(chat, self)) };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     process.exitCode ??= EXIT.refused;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   buildReadingRequest,
+  computePatterns,
   computeStats,
   maskRecentMessages,
   type Chat,
@@ -17,7 +18,7 @@ const kindsOf = ({ count, stickers, media }: SideTally) => ({
 });
 
 /** All that the app works out about a chat. */
-export function describeChat(chat: Chat, self: Sender): object {
+export async function describeChat(chat: Chat, self: Sender): Promise<object> {
   const other = self === 0 ? 1 : 0;
   return {
     messenger: chat.messenger,
@@ -29,6 +30,7 @@ export function describeChat(chat: Chat, self: Sender): object {
     skipped: chat.skipped,
     kinds: { self: kindsOf(chat.tally.sides[self]), other: kindsOf(chat.tally.sides[other]) },
     stats: computeStats(chat, self),
+    patterns: await computePatterns(chat, self),
   };
 }
 

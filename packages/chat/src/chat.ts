@@ -22,7 +22,7 @@ export interface Messages {
   kind: Uint8Array;
   /** Bits of `FLAG`. A link is one that starts with `http://`, `https://` or `www.`. */
   flags: Uint8Array;
-  /** The length of `textAt` for a text message, in UTF-16 units; 0 for stickers and media. */
+  /** A text's length in UTF-16 units, any direction marks included; 0 for stickers and media. */
   textLength: Uint32Array;
   /** What was typed, with LF line ends and without the export's quoting, marks or edit tag. */
   textAt: (index: number) => string;

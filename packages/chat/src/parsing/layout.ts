@@ -13,8 +13,6 @@ export const LINE = {
   record: 1,
   /** A notice or a day line. It ends the record above, and its own continuations are dropped. */
   notice: 2,
-  /** A notice of a call that names nobody. */
-  call: 3,
 } as const;
 export type LineType = (typeof LINE)[keyof typeof LINE];
 

@@ -1,22 +1,20 @@
 import { KIND } from '../chat';
 
-/** A kind that the end of the scan decides: media if the file spells out calls, else a call. */
-export const CALL_OR_MEDIA = 3;
-
 /** What a record turned out to be. */
 export type Verdict =
   | { type: 'message'; kind: number }
   | { type: 'call'; missed: boolean; seconds: number | null }
   /** Its sender began the call whose outcome is a later record. */
   | { type: 'ringing' }
+  /** Media in a file that spells out its calls; otherwise a system line. */
+  | { type: 'undecided' }
   | { type: 'system' };
 
-export const TEXT: Verdict = { type: 'message', kind: KIND.text };
 export const STICKER: Verdict = { type: 'message', kind: KIND.sticker };
 export const MEDIA: Verdict = { type: 'message', kind: KIND.media };
 /** A placeholder that the export writes for stickers and photos alike. */
 export const MEDIA_OR_STICKER: Verdict = { type: 'message', kind: KIND.media };
-export const UNDECIDED: Verdict = { type: 'message', kind: CALL_OR_MEDIA };
+export const UNDECIDED: Verdict = { type: 'undecided' };
 export const SYSTEM: Verdict = { type: 'system' };
 export const RINGING: Verdict = { type: 'ringing' };
 export const MISSED_CALL: Verdict = { type: 'call', missed: true, seconds: null };
@@ -35,7 +33,7 @@ export function callLasting(length: string): Verdict | null {
 export interface RecordContext {
   name: string;
   /** The first character of the record's first line. */
-  lead: string;
+  lead: () => string | undefined;
 }
 
 /**
@@ -43,7 +41,7 @@ export interface RecordContext {
  * lists cheap clues, and `read` sees only the bodies that show one of them.
  */
 export interface Rule {
-  /** The body has the length and the first character of one of these. */
+  /** The body has the length and the outer characters of one of these. */
   like?: readonly string[];
   opens?: readonly string[];
   ends?: readonly string[];

@@ -3,10 +3,12 @@ import type { Progress } from '../progress';
 import { tallyMessages } from '../stats/tally';
 import { readCalendar, type Calendar } from '../time/calendar';
 import { wallToIso } from '../time/wallTime';
+import { classify, type CallRecord } from './classify';
 import type { Detected } from './detectLayout';
 import { describeTexts } from './flags';
 import { detectLanguage, fingerprintOf, sampleTexts } from './identity';
-import { textOf, type Records } from './records';
+import { withoutMarks } from './patterns';
+import { bodyOf, type Records } from './records';
 import { scan } from './scan';
 import { findExporter, requirePair } from './senders';
 import { buildTimeline, type Timeline } from './timeline';
@@ -35,7 +37,11 @@ async function readRecords(found: FoundChat, progress: Progress): Promise<Record
   return scan({ text, sample, knownNames }, layout, progress.part(0.85, 1));
 }
 
-function listCalls({ calls }: Records, { dayStarts }: Calendar, { writers }: Timeline): Call[] {
+function listCalls(
+  calls: readonly CallRecord[],
+  { dayStarts }: Calendar,
+  { writers }: Timeline
+): Call[] {
   return calls.flatMap(({ run, time, name, missed, seconds }) => {
     const dayStart = dayStarts[run] ?? null;
     const sender = writers.indexOf(name);
@@ -51,7 +57,8 @@ export async function parseChat(
   dateOrder?: DateOrder
 ): Promise<Chat> {
   const { app, layout } = found;
-  const records = await readRecords(found, progress.part(0, 0.6));
+  const records = await readRecords(found, progress.part(0, 0.45));
+  const findings = await classify(records, layout.markers, progress.part(0.45, 0.6));
   const calendar = await readCalendar(records, layout.dates, progress.part(0.6, 0.63), dateOrder);
   const timeline = await buildTimeline(records, calendar, progress.part(0.63, 0.7));
   const names = requirePair(timeline, records.names);
@@ -64,7 +71,7 @@ export async function parseChat(
     sender: timeline.sender.subarray(0, count),
     kind: records.kind.subarray(0, count),
     ...(await describeTexts(records, app.ownEmoji, progress.part(0.7, 0.9))),
-    textAt: index => textOf(records, index),
+    textAt: index => withoutMarks(bodyOf(records, index)),
   };
   const tally = await tallyMessages(messages, timeline, progress.part(0.9, 1));
   const texts = sampleTexts(messages);
@@ -78,10 +85,10 @@ export async function parseChat(
     lastMessageAt: wallToIso(timeline.latest),
     skipped: timeline.skipped,
     guessedDateOrder: calendar.guessedOrder,
-    stickersKnown: !records.hidesStickers || tally.sides.some(side => side.stickers > 0),
+    stickersKnown: !findings.hidesStickers || tally.sides.some(side => side.stickers > 0),
     fingerprint: fingerprintOf({ names, tally }, records.runs, texts),
     messages,
-    calls: listCalls(records, calendar, timeline),
+    calls: listCalls(findings.calls, calendar, timeline),
     tally,
   };
 }

@@ -1,26 +1,14 @@
+import { inBatches, type Progress } from '../progress';
 import type { DateRun } from '../time/calendar';
-import { withoutMarks } from './patterns';
 
 /** How a body in the file differs from what was typed. */
 export const FORM = {
   plain: 0,
-  /** It may hold CRLFs or direction marks. */
-  untidy: 1,
-  /** Untidy, and its quotes are doubled. */
+  /** It has several lines, which may end in CRLF. */
+  lines: 1,
+  /** Several lines too, and its quotes are doubled. */
   quoted: 2,
 } as const;
-
-export const NOBODY = -1;
-
-export interface CallRecord {
-  /** An index into `Records.runs`. */
-  run: number;
-  time: number;
-  /** An index into `Records.names`, or `NOBODY`. */
-  name: number;
-  missed: boolean;
-  seconds: number | null;
-}
 
 /** A column per field: an object for each message would cost Hermes more than the text itself. */
 interface Columns {
@@ -34,15 +22,12 @@ interface Columns {
   form: Uint8Array;
 }
 
-/** The messages that a scan found, before their dates and senders are settled. */
+/** The records that a scan found, before their dates and senders are settled. */
 export interface Records extends Columns {
   text: string;
   count: number;
   names: readonly string[];
   runs: DateRun[];
-  calls: CallRecord[];
-  /** Whether a placeholder was met that may stand for a sticker. */
-  hidesStickers: boolean;
 }
 
 const COLUMNS = ['time', 'name', 'start', 'end', 'kind', 'form'] as const;
@@ -63,29 +48,55 @@ function createColumns(size: number): Columns {
 
 export function createRecords(text: string, names: readonly string[]): Records {
   const columns = createColumns(Math.ceil(text.length / SHORT_LINE));
-  return { text, count: 0, names, runs: [], calls: [], hidesStickers: false, ...columns };
+  return { text, count: 0, names, runs: [], ...columns };
 }
 
-export function growColumns(records: Records): void {
-  const larger = createColumns(records.count * 2);
+/** Doubles the columns' size, and returns it. */
+export function growColumns(records: Records): number {
+  const larger = createColumns(records.kind.length * 2);
   for (const column of COLUMNS) larger[column].set(records[column]);
-  Object.assign(records, larger);
+  return Object.assign(records, larger).kind.length;
 }
 
-export function moveRecord(records: Records, from: number, to: number): void {
-  const { time, name, start, end, kind, form } = records;
-  time[to] = time[from]!;
-  name[to] = name[from]!;
-  start[to] = start[from]!;
-  end[to] = end[from]!;
-  kind[to] = kind[from]!;
-  form[to] = form[from]!;
+/** The records from one index up to another. */
+export interface Stretch {
+  from: number;
+  to: number;
 }
 
-/** What was typed in a record. */
-export function textOf({ text, start, end, form }: Records, index: number): string {
+/** Removes stretches, given in order and each inside one run. The rest moves up in blocks. */
+export async function dropRecords(
+  records: Records,
+  dropped: readonly Stretch[],
+  progress: Progress
+): Promise<void> {
+  const columns = COLUMNS.map(column => records[column]);
+  let removed = 0;
+  await inBatches(dropped.length, progress, (first, last) => {
+    for (let index = first; index < last; index++) {
+      const { from, to } = dropped[index]!;
+      const blockEnd = dropped[index + 1]?.from ?? records.count;
+      removed += to - from;
+      columns.forEach(column => column.copyWithin(to - removed, to, blockEnd));
+    }
+  });
+  records.count -= removed;
+
+  let next = 0;
+  removed = 0;
+  records.runs.forEach(run => {
+    run.from -= removed;
+    for (; next < dropped.length && dropped[next]!.to <= run.to; next++) {
+      removed += dropped[next]!.to - dropped[next]!.from;
+    }
+    run.to -= removed;
+  });
+}
+
+/** A record's body with LF line ends and without the export's quoting. */
+export function bodyOf({ text, start, end, form }: Records, index: number): string {
   const body = text.slice(start[index] ?? 0, end[index] ?? 0);
   if (form[index] === FORM.plain) return body;
-  const tidy = withoutMarks(body.includes('\r') ? body.split('\r\n').join('\n') : body);
-  return form[index] === FORM.quoted ? tidy.split('""').join('"') : tidy;
+  const lines = body.includes('\r') ? body.split('\r\n').join('\n') : body;
+  return form[index] === FORM.quoted ? lines.split('""').join('"') : lines;
 }

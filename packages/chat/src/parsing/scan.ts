@@ -1,123 +1,88 @@
 import { inBatches, type Progress } from '../progress';
-import { createClassifier, type Draft } from './classify';
-import { LINE, type Layout, type LineType, type Page } from './layout';
+import { LINE, type Layout, type Page } from './layout';
 import { lineEndAt, PART_BREAK } from './lines';
-import { answeredCall, MEDIA_OR_STICKER, type Verdict } from './markers';
-import { createRecords, FORM, growColumns, NOBODY, type Records } from './records';
+import { createRecords, FORM, growColumns, type Records } from './records';
 
 /** Characters scanned between two looks at the clock. */
 const BATCH_LENGTH = 64 * 1024;
 
-/** Makes the function that files a finished record by its verdict. */
-function createFiler(records: Records): (draft: Draft, verdict: Verdict) => void {
-  let ringer = NOBODY;
+const BOM = '\ufeff';
 
-  return (draft, verdict) => {
-    if (verdict.type === 'message') {
-      if (records.count === records.kind.length) growColumns(records);
-      const index = records.count++;
-      records.time[index] = draft.time;
-      records.name[index] = draft.name;
-      records.start[index] = draft.start;
-      records.end[index] = draft.end;
-      records.kind[index] = verdict.kind;
-      if (draft.spansLines) records.form[index] = draft.quoted ? FORM.quoted : FORM.untidy;
-      if (verdict === MEDIA_OR_STICKER) records.hidesStickers = true;
-    } else if (verdict.type === 'call') {
-      const { missed, seconds } = verdict;
-      const name = ringer === NOBODY ? draft.name : ringer;
-      records.calls.push({ run: records.runs.length - 1, time: draft.time, name, missed, seconds });
-      ringer = NOBODY;
-    } else if (verdict.type === 'ringing') {
-      ringer = draft.name;
-    }
-  };
-}
-
-function createScanner(page: Page, layout: Layout, records: Records) {
-  const { text, header } = page;
+/** Makes a function that scans on to the first line at or after a position. */
+function createScanner(page: Page, layout: Layout, records: Records): (limit: number) => void {
   const readLine = layout.createReader(page);
-  const classify = createClassifier(page, layout.markers);
-  const file = createFiler(records);
-  const draft: Draft = {
-    lineStart: 0,
-    start: 0,
-    end: 0,
-    spansLines: false,
-    quoted: false,
-    time: 0,
-    name: NOBODY,
-  };
-  let isOpen = false;
-  let date: string | undefined;
+  let capacity = records.kind.length;
   let position = 0;
+  let date: string | undefined;
+  /** False under a notice, whose further lines belong to no record. */
+  let isOpen = false;
 
-  /** Ends what is open and begins what the line starts. Returns where the line really ends. */
-  function begin(type: LineType, start: number, end: number): number {
-    if (isOpen) file(draft, classify(draft));
-    if (header.date !== date) {
-      date = header.date;
-      records.runs.push({ date, from: records.count, to: records.count });
-    }
-    isOpen = type === LINE.record;
-    draft.time = header.time;
-    if (!isOpen) {
-      if (type === LINE.call) file({ ...draft, name: NOBODY }, answeredCall(null));
-      return end;
-    }
-    const { closingQuote } = header;
-    const quoted = closingQuote !== -1;
-    draft.name = header.name;
-    draft.lineStart = start;
-    draft.start = quoted ? header.bodyStart + 1 : header.bodyStart;
-    draft.end = quoted ? closingQuote : end;
-    draft.spansLines = draft.quoted = quoted;
-    return quoted ? lineEndAt(text, closingQuote) : end;
-  }
-
-  /** Adds a line to the open record. Returns where the scan goes on, less one. */
+  /** Adds a line to the last record. Returns the position before the next one to read. */
   function carryOn(start: number, end: number): number {
-    // An editor can leave a BOM before any line: read the line again without it.
-    if (text[start] === '\ufeff' && text[start - 1] !== '\ufeff') return start;
-    if (text[start] === PART_BREAK) return begin(LINE.notice, start, end);
-    draft.end = end;
-    draft.spansLines = true;
+    const first = page.text[start];
+    // An editor can leave a BOM before any line, which is then read again without it.
+    if (first === BOM && page.text[start - 1] !== BOM) return start;
+    if (first === PART_BREAK) isOpen = false;
+    if (isOpen) {
+      records.end[records.count - 1] = end;
+      records.form[records.count - 1] ||= FORM.lines;
+    }
     return end;
   }
 
-  function scanUpTo(limit: number): void {
+  /** Takes the last record's body from between its quotes. Returns where their last line ends. */
+  function unwrap({ bodyStart, closingQuote }: Page['header']): number {
+    const index = records.count - 1;
+    records.start[index] = bodyStart + 1;
+    records.end[index] = closingQuote;
+    records.form[index] = FORM.quoted;
+    isOpen = false;
+    return lineEndAt(page.text, closingQuote);
+  }
+
+  // A call costs Hermes as much as several statements, so the usual line is handled in place.
+  return limit => {
+    const { text, header } = page;
     let start = position;
-    while (start < limit) {
-      let end = lineEndAt(text, start);
-      const isBlank = end - start < 2 && (end === start || text[start] === '\r');
-      if (!isBlank) {
-        const type = readLine(start, end);
-        end = type === LINE.continuation ? carryOn(start, end) : begin(type, start, end);
+    for (let end = 0; start < limit; start = end + 1) {
+      end = text.indexOf('\n', start);
+      if (end === -1) end = text.length;
+      if (end - start < 2 && (end === start || text[start] === '\r')) continue;
+
+      const type = readLine(start, end);
+      if (type === LINE.continuation) {
+        end = carryOn(start, end);
+        continue;
       }
-      start = end + 1;
+      const index = records.count;
+      if (header.date !== date)
+        records.runs.push({ date: (date = header.date), from: index, to: 0 });
+      isOpen = type === LINE.record;
+      if (!isOpen) continue;
+
+      if (index === capacity) capacity = growColumns(records);
+      records.count = index + 1;
+      records.time[index] = header.time;
+      records.name[index] = header.name;
+      records.start[index] = header.bodyStart;
+      records.end[index] = end;
+      if (header.closingQuote !== -1) end = unwrap(header);
     }
     position = start;
-  }
-
-  function finish(): void {
-    if (isOpen) file(draft, classify(draft));
-    records.runs.forEach((run, index, runs) => (run.to = runs[index + 1]?.from ?? records.count));
-  }
-
-  return { scanUpTo, finish };
+  };
 }
 
-/** Walks the text once, line by line, with the layout's grammar. */
+/** Walks the text once, line by line, and cuts it into records by the layout's grammar. */
 export async function scan(
   source: Pick<Page, 'text' | 'sample' | 'knownNames'>,
   layout: Layout,
   progress: Progress
 ): Promise<Records> {
-  const header = { date: '', time: 0, name: NOBODY, bodyStart: 0, closingQuote: -1 };
+  const header = { date: '', time: 0, name: 0, bodyStart: 0, closingQuote: -1 };
   const page: Page = { ...source, header, names: [] };
   const records = createRecords(page.text, page.names);
-  const scanner = createScanner(page, layout, records);
-  await inBatches(page.text.length, progress, (_, to) => scanner.scanUpTo(to), BATCH_LENGTH);
-  scanner.finish();
+  const scanUpTo = createScanner(page, layout, records);
+  await inBatches(page.text.length, progress, (_, to) => scanUpTo(to), BATCH_LENGTH);
+  records.runs.forEach((run, index, runs) => (run.to = runs[index + 1]?.from ?? records.count));
   return records;
 }

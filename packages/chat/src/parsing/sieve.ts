@@ -1,56 +1,65 @@
 import type { Rule } from './markers';
+import type { Records } from './records';
 
-export type Clues = Omit<Rule, 'read'>;
+type Clues = Omit<Rule, 'read'>;
 
-/** A body's place in the text. */
-export interface Span {
-  start: number;
-  end: number;
-  spansLines: boolean;
-}
+/** Gets a record that shows clues, and a bit for each rule whose clues they are. */
+export type Catch = (index: number, bits: number) => void;
 
 interface Clue {
   phrase: string;
   bit: number;
 }
 
-const SPACE_CODE = 0x20;
-/** Clues are filed under the low byte of a character code. */
-const BUCKETS = 0x100;
+/** The slot of a length and two outer characters, in a table of 2^16. */
+const shapeOf = (length: number, first: number, last: number) =>
+  (length * 961 + first * 31 + last) & 0xffff;
 
-const shapeOf = (firstCode: number, length: number) => (firstCode * 61 + length) & 0xffff;
+const firstCode = (phrase: string) => phrase.charCodeAt(0) || 0;
+const lastCode = (phrase: string) => phrase.charCodeAt(phrase.length - 1) || 0;
 
+/** Files clues under the low byte of a character's code. */
 function fileBy(clues: readonly Clue[], codeOf: (phrase: string) => number) {
-  const buckets = new Array<Clue[] | null>(BUCKETS).fill(null);
-  for (const clue of clues) (buckets[codeOf(clue.phrase) % BUCKETS] ??= []).push(clue);
+  const buckets = new Array<Clue[] | null>(0x100).fill(null);
+  for (const clue of clues) (buckets[codeOf(clue.phrase) & 0xff] ??= []).push(clue);
   return buckets;
 }
 
-/**
- * Makes a function that trims a span and tells which rules' clues it shows, a bit for each rule.
- * It costs a plain body two character reads and no copy. Spans must come in file order.
- */
-export function createSieve(text: string, rules: readonly Clues[]): (span: Span) => number {
+function indexClues(rules: readonly Clues[]) {
   const cluesOf = (key: 'like' | 'opens' | 'ends' | 'holds'): Clue[] =>
     rules.flatMap((rule, index) => (rule[key] ?? []).map(phrase => ({ phrase, bit: 1 << index })));
 
   const byShape = new Int32Array(0x10000);
-  for (const { phrase, bit } of cluesOf('like')) {
-    byShape[shapeOf(phrase.charCodeAt(0) || 0, phrase.length)]! |= bit;
-  }
-  const byFirst = fileBy(cluesOf('opens'), phrase => phrase.charCodeAt(0));
-  const byLast = fileBy(cluesOf('ends'), phrase => phrase.charCodeAt(phrase.length - 1));
-  const multiLine = rules.reduce((bits, rule, i) => (rule.spansLines ? bits | (1 << i) : bits), 0);
+  cluesOf('like').forEach(({ phrase, bit }) => {
+    byShape[shapeOf(phrase.length, firstCode(phrase), lastCode(phrase))]! |= bit;
+  });
+  return {
+    byShape,
+    byFirst: fileBy(cluesOf('opens'), firstCode),
+    byLast: fileBy(cluesOf('ends'), lastCode),
+    multiLine: rules.reduce((bits, rule, index) => bits | (rule.spansLines ? 1 << index : 0), 0),
+    /** Each rests on its phrase's next place in the text, and searches again once passed. */
+    cursors: cluesOf('holds').map(clue => ({ ...clue, at: -1 })),
+  };
+}
 
-  // Each cursor rests on its phrase's next place in the text, and searches again once passed.
-  const cursors = cluesOf('holds').map(clue => ({ ...clue, at: -1 }));
+/**
+ * Makes a function that trims the records in a range and catches those that show a rule's clues.
+ * A plain body costs it two character reads and no copy. Ranges must come in file order.
+ */
+export function createSieve(
+  records: Records,
+  rules: readonly Clues[]
+): (from: number, to: number, onCatch: Catch) => void {
+  const clues = indexClues(rules);
   let nearestCursor = -1;
 
   function held(start: number, end: number): number {
+    const { text } = records;
     let bits = 0;
     nearestCursor = text.length;
-    for (let index = 0; index < cursors.length; index++) {
-      const cursor = cursors[index]!;
+    for (let index = 0; index < clues.cursors.length; index++) {
+      const cursor = clues.cursors[index]!;
       if (cursor.at < start) cursor.at = text.indexOf(cursor.phrase, start);
       if (cursor.at === -1) cursor.at = text.length;
       if (cursor.at < end) bits |= cursor.bit;
@@ -59,37 +68,36 @@ export function createSieve(text: string, rules: readonly Clues[]): (span: Span)
     return bits;
   }
 
-  function opening(clues: readonly Clue[], start: number): number {
+  function atEdge(candidates: readonly Clue[], at: number, isEnd: boolean): number {
     let bits = 0;
-    for (let index = 0; index < clues.length; index++) {
-      if (text.startsWith(clues[index]!.phrase, start)) bits |= clues[index]!.bit;
+    for (let index = 0; index < candidates.length; index++) {
+      const { phrase, bit } = candidates[index]!;
+      if (records.text.startsWith(phrase, isEnd ? at - phrase.length : at)) bits |= bit;
     }
     return bits;
   }
 
-  function ending(clues: readonly Clue[], end: number): number {
-    let bits = 0;
-    for (let index = 0; index < clues.length; index++) {
-      if (text.endsWith(clues[index]!.phrase, end)) bits |= clues[index]!.bit;
+  return (from, to, onCatch) => {
+    const { text, start: starts, end: ends, form } = records;
+    const { byShape, byFirst, byLast, multiLine } = clues;
+    const space = 0x20;
+    for (let index = from; index < to; index++) {
+      let start = starts[index]!;
+      let end = ends[index]!;
+      let first = text.charCodeAt(start);
+      let last = text.charCodeAt(end - 1);
+      while (last <= space && end > start) last = text.charCodeAt((ends[index] = --end) - 1);
+      while (first <= space && start < end) first = text.charCodeAt((starts[index] = ++start));
+      if (start === end) first = last = 0;
+
+      let bits = byShape[shapeOf(end - start, first, last)]!;
+      const openers = byFirst[first & 0xff];
+      const closers = byLast[last & 0xff];
+      if (openers) bits |= atEdge(openers, start, false);
+      if (closers) bits |= atEdge(closers, end, true);
+      if (nearestCursor < end) bits |= held(start, end);
+      if (form[index]) bits |= multiLine;
+      if (bits !== 0) onCatch(index, bits);
     }
-    return bits;
-  }
-
-  return span => {
-    let { start, end } = span;
-    let first = 0;
-    let last = 0;
-    while (end > start && (last = text.charCodeAt(end - 1)) <= SPACE_CODE) end--;
-    while (start < end && (first = text.charCodeAt(start)) <= SPACE_CODE) start++;
-    span.start = start;
-    span.end = end;
-
-    let bits = byShape[shapeOf(first, end - start)]!;
-    const openers = byFirst[first & (BUCKETS - 1)];
-    const closers = byLast[last & (BUCKETS - 1)];
-    if (openers) bits |= opening(openers, start);
-    if (closers) bits |= ending(closers, end);
-    if (nearestCursor < end) bits |= held(start, end);
-    return span.spansLines ? bits | multiLine : bits;
   };
 }

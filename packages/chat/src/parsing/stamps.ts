@@ -1,5 +1,7 @@
+import { parseClock, parseSeconds, type Clock } from '../time/clock';
 import { DAY_PERIOD, firstHourOf } from '../time/dayPeriods';
-import { DIGIT, zeroOf } from '../time/digits';
+import { DIGIT } from '../time/digits';
+import { HOUR } from '../time/units';
 import type { Page } from './layout';
 import { MARK, SPACE } from './patterns';
 
@@ -22,15 +24,14 @@ const GROUP = {
   before: 1,
   dateBefore: 2,
   periodBefore: 3,
-  hour: 4,
-  separator: 5,
-  seconds: 6,
-  after: 7,
-  periodAfter: 8,
-  dateAfter: 9,
+  separator: 4,
+  seconds: 5,
+  after: 6,
+  periodAfter: 7,
+  dateAfter: 8,
 } as const;
 
-const CLOCK = `(${DIGIT}{1,2})([:.]|${SPACE}h${SPACE})${DIGIT}{2}(?:([:.])${DIGIT}{2})?`;
+const CLOCK = `${DIGIT}{1,2}([:.]|${SPACE}h${SPACE})${DIGIT}{2}([:.]${DIGIT}{2})?`;
 const GAP = `${MARK}?${SPACE}?${MARK}?`;
 
 export function defineStamp({ open = '', date, close }: StampGrammar): Stamp {
@@ -53,74 +54,66 @@ export function defineStamp({ open = '', date, close }: StampGrammar): Stamp {
 }
 
 const NO_PERIOD = -1;
+const HALF_DAY = 12 * HOUR;
+const SECONDS_WIDTH = ':00'.length;
+
+function learn<T>(known: Map<string, T>, key: string, parse: (key: string) => T | null): T | null {
+  const value = parse(key);
+  if (value !== null) known.set(key, value);
+  return value;
+}
 
 /**
  * Makes a function that reads the stamp at a position into the page's header, and returns where the
  * stamp ends, or -1 if there is none.
  *
- * Most stamps differ from the one before only in the clock's digits. So the text around the digits
- * is remembered, and the pattern, which is slow on Hermes, runs only when that text changes.
+ * Patterns are slow on Hermes, and most stamps differ from the one before only in the clock. So the
+ * pattern runs only when the text around the clock changes, and each clock is worked out once.
  */
 export function createStampReader({ text, header }: Page, stamp: Stamp): (at: number) => number {
-  let before: string | undefined;
+  const clocks = new Map<string, Clock>();
+  const secondFields = new Map<string, number>();
+  let before = '';
   let after = '';
-  let separator = '';
-  let secondsSeparator: string | undefined;
-  let zero = 0;
-  let firstHour = NO_PERIOD;
+  let widestClock = 0;
+  let hasSeconds = false;
+  let periodStart = NO_PERIOD;
   let date = '';
 
-  function remember(match: RegExpExecArray): void {
-    before = match[GROUP.before];
-    after = match[GROUP.after]!;
-    separator = match[GROUP.separator]!;
-    secondsSeparator = match[GROUP.seconds];
-    zero = zeroOf(match[GROUP.hour]!);
-    const period = match[GROUP.periodBefore] ?? match[GROUP.periodAfter];
-    firstHour = period ? firstHourOf(period) : NO_PERIOD;
-    date = match[GROUP.dateBefore] ?? match[GROUP.dateAfter] ?? '';
-  }
-
-  /** Two digits below 60, or NaN. */
-  function sixtiethsAt(at: number): number {
-    const tens = text.charCodeAt(at) - zero;
-    const ones = text.charCodeAt(at + 1) - zero;
-    return tens >= 0 && tens < 6 && ones >= 0 && ones < 10 ? tens * 10 + ones : NaN;
-  }
-
-  function readLikeLast(start: number): number {
-    if (before === undefined || !text.startsWith(before, start)) return -1;
-    let at = start + before.length;
-    let hour = text.charCodeAt(at++) - zero;
-    if (!(hour >= 0 && hour < 10)) return -1;
-    const ones = text.charCodeAt(at) - zero;
-    if (ones >= 0 && ones < 10) {
-      hour = hour * 10 + ones;
-      at++;
-    }
-    if (hour > 24 || !text.startsWith(separator, at)) return -1;
-    at += separator.length + 2;
-    let seconds = sixtiethsAt(at - 2) * 60;
-    if (secondsSeparator !== undefined) {
-      seconds += text[at] === secondsSeparator ? sixtiethsAt(at + 1) : NaN;
-      at += 3;
-    }
-    if (!(seconds >= 0) || !text.startsWith(after, at)) return -1;
-
-    // Some phones write the first hour of a day as 24.
-    hour %= firstHour === NO_PERIOD ? 24 : 12;
-    while (hour < firstHour) hour += 12;
-    header.time = (hour % 24) * 3600 + seconds;
-    if (date) header.date = date;
-    return at + after.length;
-  }
-
-  return start => {
-    const end = readLikeLast(start);
-    if (end !== -1) return end;
+  function readUnlikeLast(start: number): number {
     const match = stamp.match(text, start);
     if (!match) return -1;
-    remember(match);
-    return readLikeLast(start);
-  };
+    before = match[GROUP.before]!;
+    after = match[GROUP.after]!;
+    widestClock = match[GROUP.separator]!.length + 4;
+    hasSeconds = match[GROUP.seconds] !== undefined;
+    const period = match[GROUP.periodBefore] ?? match[GROUP.periodAfter];
+    periodStart = period ? firstHourOf(period) * HOUR : NO_PERIOD;
+    date = match[GROUP.dateBefore] ?? match[GROUP.dateAfter] ?? '';
+    return read(start, true);
+  }
+
+  function read(start: number, isRetry?: boolean): number {
+    if (before === '' || text.startsWith(before, start)) {
+      let at = start + before.length;
+      const written = text.slice(at, at + widestClock);
+      const clock = clocks.get(written) ?? learn(clocks, written, parseClock);
+      let seconds: number | null = 0;
+      at += clock ? clock.width : 0;
+      if (hasSeconds) {
+        const field = text.slice(at, (at += SECONDS_WIDTH));
+        seconds = secondFields.get(field) ?? learn(secondFields, field, parseSeconds);
+      }
+      if (clock && seconds !== null && text.startsWith(after, at)) {
+        const time = periodStart === NO_PERIOD ? clock.of24 : clock.of12;
+        const isSecondHalf = time < periodStart && time + HALF_DAY >= periodStart;
+        header.time = time + seconds + (isSecondHalf ? HALF_DAY : 0);
+        if (date) header.date = date;
+        return at + after.length;
+      }
+    }
+    return isRetry ? -1 : readUnlikeLast(start);
+  }
+
+  return read;
 }

@@ -1,9 +1,7 @@
-import { KIND } from '../chat';
 import { inBatches, type Progress } from '../progress';
 import type { Calendar } from '../time/calendar';
 import { steadyOffsetOn, wallToInstant } from '../time/wallTime';
-import { CALL_OR_MEDIA } from './markers';
-import { moveRecord, type Records } from './records';
+import { dropRecords, type Records } from './records';
 
 /** When each counted message was written, and by whom. */
 export interface Timeline {
@@ -19,20 +17,25 @@ export interface Timeline {
 }
 
 /**
- * Gives each record its day and its sender. Those that don't count are dropped from `records`, so
- * that afterwards an index means the same message in both.
+ * Gives each record its day and its sender. Those with no day are dropped from `records`, so that
+ * an index means the same message in both.
  */
 export async function buildTimeline(
   records: Records,
   { dayStarts }: Calendar,
   progress: Progress
 ): Promise<Timeline> {
+  const countBefore = records.count;
+  const skipped = records.runs.filter((_, run) => dayStarts[run] === null).map(run => ({ ...run }));
+  await dropRecords(records, skipped, progress.part(0, 0));
+
+  const { count, runs } = records;
   const timeline: Timeline = {
-    count: 0,
-    skipped: 0,
-    wall: new Float64Array(records.count),
-    instant: new Float64Array(records.count),
-    sender: new Uint8Array(records.count),
+    count,
+    skipped: countBefore - count,
+    wall: new Float64Array(count),
+    instant: new Float64Array(count),
+    sender: new Uint8Array(count),
     writers: [],
     earliest: Infinity,
     latest: -Infinity,
@@ -40,43 +43,31 @@ export async function buildTimeline(
   const senderByName = new Int32Array(records.names.length).fill(-1);
 
   function addDay(dayStart: number, from: number, to: number): void {
-    const { time, name, kind } = records;
+    const { time, name } = records;
     const { wall, instant, sender, writers } = timeline;
-    let { count, earliest, latest } = timeline;
+    let { earliest, latest } = timeline;
     const offset = steadyOffsetOn(dayStart);
     for (let index = from; index < to; index++) {
-      if (kind[index] === CALL_OR_MEDIA) {
-        if (records.calls.length === 0) continue;
-        kind[index] = KIND.media;
-      }
       const at = dayStart + time[index]!;
       if (at < earliest) earliest = at;
       if (at > latest) latest = at;
-      wall[count] = at;
-      instant[count] = offset === null ? wallToInstant(at) : at - offset;
+      wall[index] = at;
+      instant[index] = offset === null ? wallToInstant(at) : at - offset;
 
       const writer = name[index]!;
       const known = senderByName[writer]!;
-      sender[count] = known === -1 ? (senderByName[writer] = writers.push(writer) - 1) : known;
-      if (count !== index) moveRecord(records, index, count);
-      count++;
+      sender[index] = known === -1 ? (senderByName[writer] = writers.push(writer) - 1) : known;
     }
-    timeline.count = count;
     timeline.earliest = earliest;
     timeline.latest = latest;
   }
 
   let run = 0;
-  await inBatches(records.count, progress, (batchStart, batchEnd) => {
-    for (let from = batchStart; from < batchEnd;) {
-      while (records.runs[run]!.to <= from) run++;
-      const to = Math.min(batchEnd, records.runs[run]!.to);
-      const dayStart = dayStarts[run] ?? null;
-      if (dayStart === null) timeline.skipped += to - from;
-      else addDay(dayStart, from, to);
-      from = to;
+  await inBatches(count, progress, (batchStart, batchEnd) => {
+    for (let from = batchStart; from < batchEnd; from = runs[run]!.to) {
+      while (runs[run]!.to <= from) run++;
+      addDay(dayStarts[run]!, from, Math.min(batchEnd, runs[run]!.to));
     }
   });
-  records.count = timeline.count;
   return timeline;
 }

@@ -20,14 +20,14 @@ const MIN_SHARE_IN_ORDER = 0.8;
 const MAX_NAMES = 8;
 
 const wholeWords = (text: string) => text.slice(0, text.lastIndexOf(' ') + 1);
-const bodyOf = ({ text, start, end }: Records, index: number) =>
+const openingOf = ({ text, start, end }: Records, index: number) =>
   lineHead(text, start[index]!, end[index]!).replace(/\r?\n[^]*/, ' …');
 
 function addLine(records: Records, group: Group, index: number): void {
   const start = records.start[index]!;
   const leavesBody = start + group.shared.length < records.end[index]!;
   if (group.size === 0 || !leavesBody || !records.text.startsWith(group.shared, start)) {
-    const body = bodyOf(records, index);
+    const body = openingOf(records, index);
     if (noticeSubject(body) !== null) return;
     if (group.size === 0) group.shared = wholeWords(body);
     while (!body.startsWith(group.shared)) group.shared = wholeWords(group.shared.slice(0, -1));
@@ -101,7 +101,7 @@ async function splitInTwo(records: Records, group: Group, progress: Progress) {
     const start = records.start[index]! + group.shared.length;
     const word = lineHead(records.text, start, records.end[index]!).split(' ', 1)[0]!;
     if (words.has(word)) return word;
-    const body = bodyOf(records, index);
+    const body = openingOf(records, index);
     if (noticeSubject(body) !== null) return undefined;
     const firstLineWord = body.slice(group.shared.length).split(' ', 1)[0]!;
     words.add(firstLineWord);

@@ -39,7 +39,7 @@ function narrow(openings: Openings | undefined, body: string): Openings | null {
 export async function findColonNames(records: Records, progress: Progress): Promise<string[]> {
   const { text, name, start, end } = records;
   const byName = new Array<Openings | null | undefined>(records.names.length);
-  let open = byName.length;
+  let open = records.names.filter(Boolean).length;
   await inBatches(records.count, progress, (from, to) => {
     for (let index = from; index < to && open > 0; index++) {
       const writer = name[index]!;

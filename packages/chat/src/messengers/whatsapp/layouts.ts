@@ -6,7 +6,7 @@ import { MARK, SPACE } from '../../parsing/patterns';
 import { createStampReader, defineStamp, type Stamp } from '../../parsing/stamps';
 import { NUMERIC_DATE } from '../../time/writtenDate';
 import { findColonNames, NAME_END } from './colonNames';
-import { androidMarkers, iphoneMarkers, MARKS } from './markers';
+import { androidMarkers, iphoneMarkers, MARKS, NAMELESS_CALL } from './markers';
 import { ENCRYPTION } from './phrases';
 
 const date = {
@@ -57,6 +57,7 @@ function createBracketReader(page: Page, stamp: Stamp): LineReader {
   const readName = createNameReader(page, NAME_END, rest =>
     rest.startsWith(DASH) ? null : findName(rest, page.knownNames)
   );
+  const nobody = page.names.push('') - 1;
   const crlfOnly = endsRecordsWithCrlf(page.sample, stamp);
 
   function isPasted(lineStart: number): boolean {
@@ -72,7 +73,10 @@ function createBracketReader(page: Page, stamp: Stamp): LineReader {
     const stampEnd = readStamp(hasMark ? start + 1 : start);
     if (stampEnd === -1) return LINE.continuation;
     if (readName(stampEnd, end)) return LINE.record;
-    return text.startsWith(`${DASH}[Call]`, stampEnd) ? LINE.call : LINE.notice;
+    if (!text.startsWith(NAMELESS_CALL, stampEnd)) return LINE.notice;
+    header.name = nobody;
+    header.bodyStart = stampEnd;
+    return LINE.record;
   };
 }
 

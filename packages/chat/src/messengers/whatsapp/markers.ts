@@ -1,3 +1,4 @@
+import { lineEndAt } from '../../parsing/lines';
 import {
   answeredCall,
   exactly,
@@ -19,7 +20,7 @@ import * as phrases from './phrases';
 export const MARKS = ['\u200e', '\u200f'];
 
 const isMark = (character: string | undefined) => character === MARKS[0] || character === MARKS[1];
-const firstLine = (body: string) => body.split('\n', 1)[0]!.trimEnd();
+const firstLine = (body: string) => body.slice(0, lineEndAt(body, 0)).trimEnd();
 
 /** Wording varies in case, closing stop and Unicode form between versions. */
 const fold = (phrase: string) =>
@@ -40,7 +41,7 @@ function loosely(list: readonly string[], verdict: Verdict): Rule {
     like: list
       .flatMap(phrase => [phrase, phrase.normalize('NFC'), phrase.normalize('NFD')])
       .flatMap(phrase => [phrase, phrase.toLowerCase(), phrase.toUpperCase()])
-      .flatMap(phrase => [phrase, `${phrase}.`]),
+      .flatMap(phrase => [phrase, `${phrase}.`, `${phrase}。`]),
     read: body => (isListed(body) ? verdict : null),
   };
 }
@@ -118,7 +119,7 @@ const iphonePlaceholder: Rule = {
   read: (body, { lead }) => {
     const mark = Math.max(body.lastIndexOf(MARKS[0]!), body.lastIndexOf(MARKS[1]!));
     const placeholder = body.slice(mark + 1);
-    if (!(mark !== -1 && isMark(lead)) && !ENGLISH_OMITTED.test(placeholder)) return null;
+    if (!(mark !== -1 && isMark(lead())) && !ENGLISH_OMITTED.test(placeholder)) return null;
     return isStickerOmitted(placeholder) ? STICKER : MEDIA;
   },
 };
@@ -162,6 +163,14 @@ function anglePlaceholder(otherwise: Verdict, takesCaption: boolean): Rule {
   };
 }
 
+/** How a computer notes a call. */
+export const NAMELESS_CALL = '- [Call]';
+
+const namelessCall: Rule = {
+  opens: [NAMELESS_CALL],
+  read: (_, { name }) => (name === '' ? answeredCall(null) : null),
+};
+
 const wholeBodies = [
   loosely([...phrases.DELETED, 'Waiting for this message'], SYSTEM),
   loosely(phrases.MISSED_CALLS, MISSED_CALL),
@@ -188,6 +197,7 @@ export const androidMarkers: Markers = {
 export const iphoneMarkers: Markers = {
   tags: { opens: ['[Forwarded] '], ends: editTags },
   rules: [
+    namelessCall,
     location,
     poll,
     iphoneAttachment,
