@@ -10,7 +10,7 @@ export interface Detected {
   sample: readonly string[];
 }
 
-const OPENING_SIZE = 16 * 1024;
+const OPENING_SIZE = 8 * 1024;
 const WINDOW_SIZE = 1024;
 const WINDOWS = 24;
 

@@ -2,7 +2,7 @@ import { FLAG, KIND, type Messages } from '../chat';
 import { inBatches, type Progress } from '../progress';
 import { findEmojiCandidate, isEmojiAt } from '../stats/emoji';
 import { isLinkAt, isQuestionMarkAt } from '../stats/punctuation';
-import { FORM, bodyOf, type Records } from './records';
+import { bodyOf, type Records } from './records';
 
 type TextColumns = Pick<Messages, 'flags' | 'textLength'>;
 
@@ -84,8 +84,7 @@ export async function describeTexts(
 
     for (let index = from; index < to; index++) {
       if (kind[index] !== KIND.text) continue;
-      const isPlain = form[index] === FORM.plain;
-      textLength[index] = isPlain ? end[index]! - start[index]! : bodyOf(records, index).length;
+      textLength[index] = form[index] ? bodyOf(records, index).length : end[index]! - start[index]!;
     }
   });
   return { flags, textLength };

@@ -43,21 +43,22 @@ function createScanner(page: Page, layout: Layout, records: Records): (limit: nu
   // A call costs Hermes as much as several statements, so the usual line is handled in place.
   return limit => {
     const { text, header } = page;
+    const { continuation, record } = LINE;
     let start = position;
-    for (let end = 0; start < limit; start = end + 1) {
+    for (let end: number; start < limit; start = end + 1) {
       end = text.indexOf('\n', start);
       if (end === -1) end = text.length;
       if (end - start < 2 && (end === start || text[start] === '\r')) continue;
 
       const type = readLine(start, end);
-      if (type === LINE.continuation) {
+      if (type === continuation) {
         end = carryOn(start, end);
         continue;
       }
       const index = records.count;
       if (header.date !== date)
         records.runs.push({ date: (date = header.date), from: index, to: 0 });
-      isOpen = type === LINE.record;
+      isOpen = type === record;
       if (!isOpen) continue;
 
       if (index === capacity) capacity = growColumns(records);

@@ -69,10 +69,13 @@ export function createSieve(
   }
 
   function atEdge(candidates: readonly Clue[], at: number, isEnd: boolean): number {
+    const { text } = records;
     let bits = 0;
     for (let index = 0; index < candidates.length; index++) {
       const { phrase, bit } = candidates[index]!;
-      if (records.text.startsWith(phrase, isEnd ? at - phrase.length : at)) bits |= bit;
+      const start = isEnd ? at - phrase.length : at;
+      const mayMatch = phrase.length === 1 || text[start + 1] === phrase[1];
+      if (mayMatch && text.startsWith(phrase, start)) bits |= bit;
     }
     return bits;
   }

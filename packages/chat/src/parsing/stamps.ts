@@ -32,12 +32,14 @@ const GROUP = {
 } as const;
 
 const CLOCK = `${DIGIT}{1,2}([:.]|${SPACE}h${SPACE})${DIGIT}{2}([:.]${DIGIT}{2})?`;
+/** Of the ASCII words, only AM and PM can lead. Ruling the others out at once saves time. */
+const MAY_LEAD = '(?=[^ -~]|[AP]M)';
 const GAP = `${MARK}?${SPACE}?${MARK}?`;
 
 export function defineStamp({ open = '', date, close }: StampGrammar): Stamp {
   const dateBefore = date ? `(?:(${date.pattern})${date.join})?` : '()';
   const dateAfter = date ? `(?:${date.join}(${date.pattern}))?` : '()';
-  const before = `${open}${dateBefore}(?:(?!\\d)(${DAY_PERIOD})${GAP})?`;
+  const before = `${open}${dateBefore}(?:${MAY_LEAD}(${DAY_PERIOD})${GAP})?`;
   const after = `(?:${GAP}(${DAY_PERIOD}))?${dateAfter}${close}`;
   const pattern = new RegExp(`(${before})${CLOCK}(${after})`, 'y');
 

@@ -2,20 +2,20 @@ import { MAX_WEEKS } from '@warmread/contracts';
 
 import { FLAG, KIND, type Messages, type SideTally, type Tally } from '../chat';
 import { inBatches, type Progress } from '../progress';
-import { HOUR, WEEK } from '../time/units';
+import { DAY, HOUR, WEEK } from '../time/units';
 import { wallToIsoDate, weekStartOf } from '../time/wallTime';
 import { medianOfCounts } from './median';
 import { MAX_REPLY_GAP, START_SILENCE } from './rules';
 
 const zeros = (length: number) => new Array<number>(length).fill(0);
 
+/** A message's kind and flags as one number, so that counting it takes one step. */
+const FLAG_VALUES = 8;
+const TRAITS = Object.keys(KIND).length * FLAG_VALUES;
+
 function createCounter(weeks: number) {
   return {
-    count: 0,
-    stickers: 0,
-    media: 0,
-    questions: 0,
-    emoji: 0,
+    byTraits: new Uint32Array(TRAITS),
     starts: 0,
     weekly: zeros(weeks),
     replies: 0,
@@ -24,8 +24,23 @@ function createCounter(weeks: number) {
   };
 }
 
-function finish({ replies, repliesByGap, ...side }: ReturnType<typeof createCounter>): SideTally {
-  return { ...side, medianReplySec: medianOfCounts(repliesByGap, replies) };
+function sumUp(counter: ReturnType<typeof createCounter>): SideTally {
+  const countIf = (test: (kind: number, flags: number) => unknown) =>
+    counter.byTraits.reduce(
+      (sum, count, traits) =>
+        test(Math.floor(traits / FLAG_VALUES), traits % FLAG_VALUES) ? sum + count : sum,
+      0
+    );
+  return {
+    count: countIf(() => true),
+    stickers: countIf(kind => kind === KIND.sticker),
+    media: countIf(kind => kind === KIND.media),
+    questions: countIf((_, flags) => flags & FLAG.question),
+    emoji: countIf((kind, flags) => kind === KIND.sticker || flags & FLAG.emoji),
+    starts: counter.starts,
+    medianReplySec: medianOfCounts(counter.repliesByGap, counter.replies),
+    weekly: counter.weekly,
+  };
 }
 
 /** Counts all that the six statistics need in one pass, before it is known who the user is. */
@@ -38,7 +53,7 @@ export async function tallyMessages(
   const firstWeek = Math.max(weekStartOf(span.earliest), lastWeek - (MAX_WEEKS - 1) * WEEK);
   const weeks = (lastWeek - firstWeek) / WEEK + 1;
   const counters = [createCounter(weeks), createCounter(weeks)] as const;
-  const hours = zeros(24);
+  const hours = new Uint32Array(24);
 
   await inBatches(messages.count, progress, (from, to) => {
     const { wall, instant, sender, kind, flags } = messages;
@@ -47,33 +62,27 @@ export async function tallyMessages(
     for (let index = from; index < to; index++) {
       const who = sender[index]!;
       const side = counters[who]!;
-      side.count++;
+      side.byTraits[kind[index]! * FLAG_VALUES + flags[index]!]!++;
 
-      const gap = instant[index]! - previousInstant;
+      const now = instant[index]!;
+      const gap = now - previousInstant;
       if (gap >= START_SILENCE) side.starts++;
       if (who !== previousSender && gap >= 0 && gap <= MAX_REPLY_GAP) {
         side.replies++;
         side.repliesByGap[gap]!++;
       }
       previousSender = who;
-      previousInstant = instant[index]!;
+      previousInstant = now;
 
       const at = wall[index]!;
-      hours[((at / HOUR) | 0) % 24]!++;
+      hours[((at / HOUR) | 0) - ((at / DAY) | 0) * 24]!++;
       if (at >= firstWeek) side.weekly[((at - firstWeek) / WEEK) | 0]!++;
-
-      const held = flags[index]!;
-      const isSticker = kind[index] === KIND.sticker;
-      if (held & FLAG.question) side.questions++;
-      if (held & FLAG.emoji || isSticker) side.emoji++;
-      if (isSticker) side.stickers++;
-      else if (kind[index] === KIND.media) side.media++;
     }
   });
 
   return {
-    sides: [finish(counters[0]), finish(counters[1])],
-    hours,
+    sides: [sumUp(counters[0]), sumUp(counters[1])],
+    hours: [...hours],
     weekStarts: zeros(weeks).map((_, week) => wallToIsoDate(firstWeek + week * WEEK)),
   };
 }

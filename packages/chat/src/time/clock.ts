@@ -11,9 +11,11 @@ export interface Clock {
   of12: number;
 }
 
+const CLOCK = /^([01]?\d|2[0-4])(?:[:.]|\sh\s)([0-5]\d)/;
+
 /** Reads the hours and minutes that a text starts with. */
 export function parseClock(text: string): Clock | null {
-  const match = /^([01]?\d|2[0-4])(?:[:.]|\sh\s)([0-5]\d)/.exec(toAsciiDigits(text));
+  const match = CLOCK.exec(text) ?? CLOCK.exec(toAsciiDigits(text));
   if (!match) return null;
   const hour = Number(match[1]);
   const minutes = Number(match[2]) * MINUTE;

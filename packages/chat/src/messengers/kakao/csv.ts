@@ -15,7 +15,7 @@ const CELL = '\x1f';
 
 /** A spreadsheet saves with its region's separator, and people add a title above the header. */
 const DELIMITERS = [',', ';', '\t', '|'];
-const HEADER_WITHIN_LINES = 12;
+const HEADER_WITHIN_LINES = 40;
 
 const PIECE_LENGTH = 32 * 1024;
 
@@ -55,12 +55,14 @@ function parsePiece(text: string, start: number, delimiter: string) {
 }
 
 function rewriteRows(rows: readonly string[][], { date, user, message }: Table['columns']): string {
-  // A row with no date is a notice.
-  return rows
-    .map(row =>
-      row[date] ? ROW + (row[user] ?? '') + CELL + row[date] + CELL + (row[message] ?? '') : ''
-    )
-    .join('\n');
+  const pieces: (string | undefined)[] = [];
+  const rowStart = `\n${ROW}`;
+  for (let index = 0; index < rows.length; index++) {
+    const row = rows[index]!;
+    // A row with no date is a notice.
+    if (row[date]) pieces.push(rowStart, row[user], CELL, row[date], CELL, row[message]);
+  }
+  return pieces.join('');
 }
 
 async function toLines(
@@ -79,7 +81,7 @@ async function toLines(
     start = end;
     await progress.reach(start / text.length);
   }
-  return pieces.join('\n');
+  return pieces.join('');
 }
 
 const stamp = defineStamp({

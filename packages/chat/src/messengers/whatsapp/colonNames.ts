@@ -30,7 +30,6 @@ function narrow(openings: Openings | undefined, body: string): Openings | null {
   // A notice about that person repeats the name too, but with no colon after it.
   while (!body.startsWith(seen.shared)) seen.shared = upToLastColon(seen.shared);
   if (body.startsWith(NAME_END, seen.shared.length)) seen.count++;
-  else seen.count--;
   seen.allAlike &&= body === seen.firstBody;
   return seen.shared === '' ? null : seen;
 }

@@ -18,11 +18,16 @@ const ASSISTANT = 'Meta AI';
 /** On a computer, this stands in a notice where the name would. */
 const DASH = '- ';
 
+/** A notice can hold a colon too: in its own words, or in a title that it quotes. */
+function isStartOfNotice(beforeColon: string, line: string): boolean {
+  const endsInsideQuotes = beforeColon.split('"').length % 2 === 0 && line.trimEnd().endsWith('"');
+  return endsInsideQuotes || ENCRYPTION.some(phrase => beforeColon.includes(phrase));
+}
+
 /** The sender at the start of what follows a stamp; null for a notice. */
 function findName(rest: string, knownNames: readonly string[]): string | null {
   const name = nameBefore(NAME_END, rest);
-  if (name === null || cleanName(name) === ASSISTANT) return null;
-  if (ENCRYPTION.some(phrase => name.includes(phrase))) return null;
+  if (name === null || cleanName(name) === ASSISTANT || isStartOfNotice(name, rest)) return null;
 
   const pieces = `${rest.trimEnd()} `.split(NAME_END);
   for (const known of knownNames) {

@@ -22,6 +22,12 @@ export const MARKS = ['\u200e', '\u200f'];
 const isMark = (character: string | undefined) => character === MARKS[0] || character === MARKS[1];
 const firstLine = (body: string) => body.slice(0, lineEndAt(body, 0)).trimEnd();
 
+/** Far more messages end in `:)` than in anything that the export wrote. */
+function endsInBracket(text: string): boolean {
+  const last = text[text.length - 1];
+  return last === '）' || (last === ')' && text[text.length - 2] !== ':');
+}
+
 /** Wording varies in case, closing stop and Unicode form between versions. */
 const fold = (phrase: string) =>
   phrase
@@ -54,7 +60,7 @@ const MAP_LINK = /[:：]\s?https:\/\/maps\.google\.com\/\?q=\S{0,200}$/;
 const PLACE_LINK = /\shttps:\/\/foursquare\.com\/v\/\S{1,200}$/;
 
 const location: Rule = {
-  holds: ['/?q=', '/v/'],
+  holds: ['?q=', '.com/v/'],
   read: body => (MAP_LINK.test(body) || PLACE_LINK.test(body) ? MEDIA : null),
 };
 
@@ -64,7 +70,7 @@ const POLL_OPTION = /^([^:：]{1,20})[:：].*[(（][^()（）]{1,30}[)）]\s*$/;
 const poll: Rule = {
   spansLines: true,
   read: body => {
-    if (!body.endsWith(')') && !body.endsWith('）')) return null;
+    if (!endsInBracket(body)) return null;
     const lines = withoutMarks(body)
       .split('\n')
       .filter(line => line.trim() !== '');
@@ -79,7 +85,8 @@ const poll: Rule = {
   },
 };
 
-const kindOfFile = (name: string) => (/^STK-|-STICKER-/.test(name) ? STICKER : MEDIA);
+const kindOfFile = (name: string) =>
+  name.startsWith('STK-') || name.includes('-STICKER-') ? STICKER : MEDIA;
 
 const ANDROID_FILE = /^(?:IMG|VID|AUD|PTT|STK|DOC)-\d{8}-WA\d+\.?\w*$|\.vcf$/;
 
@@ -89,7 +96,7 @@ const androidAttachment: Rule = {
   spansLines: true,
   read: body => {
     const line = firstLine(body);
-    if (!line.endsWith(')') && !line.endsWith('）')) return null;
+    if (!endsInBracket(line)) return null;
     const bracket = Math.max(line.lastIndexOf('('), line.lastIndexOf('（'));
     if (bracket < 1) return null;
     const file = withoutMarks(line.slice(0, bracket)).trim();
@@ -178,10 +185,10 @@ const wholeBodies = [
   exactly(['live location shared', ''], MEDIA),
 ];
 
-const editTags = phrases.EDIT_TAGS.flatMap(tag => ['', ...MARKS].map(mark => ` ${mark}${tag}`));
+const editTags = (mark = '') => phrases.EDIT_TAGS.map(tag => ` ${mark}${tag}`);
 
 export const androidMarkers: Markers = {
-  tags: { opens: MARKS, ends: editTags },
+  tags: { opens: MARKS, ends: editTags() },
   rules: [
     location,
     poll,
@@ -195,7 +202,7 @@ export const androidMarkers: Markers = {
 
 /** For iPhones old and new, and for computers. */
 export const iphoneMarkers: Markers = {
-  tags: { opens: ['[Forwarded] '], ends: editTags },
+  tags: { opens: ['[Forwarded] '], ends: ['', ...MARKS].flatMap(mark => editTags(mark)) },
   rules: [
     namelessCall,
     location,
