@@ -7,7 +7,7 @@ export type DateOrder = 'dayFirst' | 'monthFirst';
 
 export const KIND = { text: 0, sticker: 1, media: 2 } as const;
 
-/** What a text message holds, a bit each. Stickers and media have none. */
+/** What a message holds, a bit each. In a caption, only emoji count. */
 export const FLAG = { question: 1, emoji: 2, link: 4 } as const;
 
 /** The counted messages in file order, a column per field. System lines are not among them. */

@@ -43,16 +43,25 @@ const LONE_CR = /\r(?!\n)/g;
 /** A message may hold a lone CR, so CR ends lines only in a file where most lines end so. */
 const endsLinesWithCr = (text: string) => text.split(LONE_CR).length > text.split('\n').length;
 
-/** UTF-8 bytes as text whose lines end in LF or CRLF. */
+/** Macs decompose letters and web pages spread no-break spaces; either would hide a stamp. */
+function tidy(lines: string): string {
+  return lines.split('\u00a0').join(' ').normalize('NFC');
+}
+
+/** UTF-8 bytes as composed text whose lines end in LF or CRLF. */
 export async function readText(stream: ByteStream, progress: Progress): Promise<string> {
   const decoder = new TextDecoder();
   const pieces: string[] = [];
+  let unfinishedLine = '';
   let usesCr: boolean | undefined;
   await stream(bytes => {
-    const piece = decoder.decode(bytes, { stream: true });
+    let piece = unfinishedLine + decoder.decode(bytes, { stream: true });
     usesCr ??= endsLinesWithCr(piece);
-    pieces.push(usesCr ? piece.replace(LONE_CR, '\n') : piece);
+    if (usesCr) piece = piece.replace(LONE_CR, '\n');
+    const cut = piece.lastIndexOf('\n') + 1 || piece.length;
+    pieces.push(tidy(piece.slice(0, cut)));
+    unfinishedLine = piece.slice(cut);
   }, progress);
-  pieces.push(decoder.decode());
+  pieces.push(tidy(unfinishedLine + decoder.decode()));
   return pieces.join('');
 }

@@ -51,6 +51,9 @@ function inflate(entry: JSZip.JSZipObject): ByteStream {
 
 /** The text files in a zip, none of them inflated yet. A cut or encrypted zip is unreadable. */
 export async function listTextEntries(bytes: Uint8Array): Promise<Entry[]> {
+  // jszip visits every byte in one go and asks for `length` at each. On Hermes, the inherited
+  // getter would take most of that time.
+  Object.defineProperty(bytes, 'length', { value: bytes.length });
   const zip = await JSZip.loadAsync(bytes).catch(() => {
     throw new Refusal('unreadable');
   });

@@ -61,12 +61,12 @@ function runSearch(records: Records, flags: Uint8Array, batch: Batch, search: Se
     let next = end[index]!;
     if (at < start[index]!) next = start[index]!;
     else if (confirm && !confirm(at, index)) next = at + 1;
-    else if (kind[index] === KIND.text) flags[index]! |= flag;
+    else if (flag === FLAG.emoji || kind[index] === KIND.text) flags[index]! |= flag;
     found = find(text, next - offset);
   }
 }
 
-/** Finds what each text message holds, and its length, without copying it out of the text. */
+/** Finds what each message holds, and each text's length, without copying it out of the text. */
 export async function describeTexts(
   records: Records,
   ownEmoji: readonly string[],

@@ -54,7 +54,7 @@ export interface Layout {
   createReader: (page: Page) => LineReader;
   /** Names whose end only the whole file shows. If it finds any, the text is scanned again. */
   findNames?: (records: Records, progress: Progress) => Promise<string[]>;
-  markers: Markers;
+  markersFor: (sample: readonly string[]) => Markers;
   dates: DateRules;
 }
 

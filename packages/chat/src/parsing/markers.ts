@@ -65,8 +65,7 @@ export function inAllLanguages(table: Record<string, readonly string[]>): readon
 
 /** A rule for bodies that are exactly one of the phrases. */
 export function exactly(phrases: readonly string[], verdict: Verdict): Rule {
-  const spellings = new Set(phrases.flatMap(phrase => [phrase, phrase.normalize('NFD')]));
-  return { like: [...spellings], read: body => (spellings.has(body) ? verdict : null) };
+  return { like: phrases, read: body => (phrases.includes(body) ? verdict : null) };
 }
 
 /** A rule for bodies that start with one of the phrases. `read` gets what follows it. */

@@ -60,7 +60,8 @@ export async function parseChat(
 ): Promise<Chat> {
   const { app, layout } = found;
   const records = await readRecords(found, progress.part(0, 0.45));
-  const findings = await classify(records, layout.markers, progress.part(0.45, 0.6));
+  const markers = layout.markersFor(found.sample);
+  const findings = await classify(records, markers, progress.part(0.45, 0.6));
   const calendar = await readCalendar(records, layout.dates, progress.part(0.6, 0.63), dateOrder);
   const timeline = await buildTimeline(records, calendar, progress.part(0.63, 0.7));
   const names = requirePair(timeline, records.names);

@@ -16,8 +16,6 @@ export interface StampGrammar {
 export interface Stamp {
   /** Matches at `at` only. */
   match: (text: string, at?: number) => RegExpExecArray | null;
-  /** What follows the stamp that opens a line; null if none does. */
-  rest: (line: string) => string | null;
 }
 
 const GROUP = {
@@ -48,11 +46,7 @@ export function defineStamp({ open = '', date, close }: StampGrammar): Stamp {
     const found = pattern.exec(text);
     return found && (!date || found[GROUP.dateBefore] || found[GROUP.dateAfter]) ? found : null;
   };
-  const rest: Stamp['rest'] = line => {
-    const found = match(line);
-    return found && line.slice(found[0].length);
-  };
-  return { match, rest };
+  return { match };
 }
 
 const NO_PERIOD = -1;

@@ -27,9 +27,10 @@ export const ENGLISH_DATE = `(?:${MONTH}${SPACE}\\d{1,2},?${SPACE}\\d{4}|\\d{1,2
 export const ANY_DATE = `(?:${NUMERIC_DATE}|${EAST_ASIAN_DATE}|${ENGLISH_DATE})`;
 
 const THREE_NUMBERS = /(R?\d+)[\u200e\u200f]?([./년年-])\s?(\d+)\D{1,3}?(R?\d+)/;
-const NAMED_MONTH = /^(?:(\d+)\W)?([a-z]{3})\D+(?:(\d+)\D+)?(\d+)$/i;
+const NAMED_MONTH = /^(?:[a-z]+day,? )?(?:(\d+)\W)?([a-z]{3})\D+(?:(\d+)\D+)?(\d+)$/i;
 
 const REIWA_YEAR_ZERO = 2018;
+const BUDDHIST_FROM = 2400;
 const BUDDHIST_ERA_LEAD = 543;
 /** Thai phones shorten 2552, the year of the first WhatsApp message, to 52. */
 const FIRST_SHORT_BUDDHIST_YEAR = 52;
@@ -39,7 +40,7 @@ function parseYear(field: string): number {
   const written = Number(field);
   const year =
     written >= 100 ? written : written + (written < FIRST_SHORT_BUDDHIST_YEAR ? 2000 : 2500);
-  return year >= 2400 ? year - BUDDHIST_ERA_LEAD : year;
+  return year >= BUDDHIST_FROM ? year - BUDDHIST_ERA_LEAD : year;
 }
 
 function parseNamedMonth(text: string): WrittenDate | null {
@@ -76,7 +77,8 @@ export function dayStartOf(date: WrittenDate, order: DateOrder): number | null {
   const dayFirst = date.eitherOrder && order === 'dayFirst';
   const month = dayFirst ? date.second : date.first;
   const day = dayFirst ? date.first : date.second;
-  if (date.year < 1970 || !(month >= 1 && month <= 12 && day >= 1)) return null;
+  if (date.year < 1970 || date.year >= BUDDHIST_FROM || !(month >= 1 && month <= 12 && day >= 1))
+    return null;
   // A luxon DateTime for each day and order would cost more than reading that day's messages.
   const start = Date.UTC(date.year, month - 1, day);
   return day <= 28 || start < Date.UTC(date.year, month, 1) ? start / 1000 : null;

@@ -74,6 +74,8 @@ describe('an export that was saved again', () => {
     ['a blank line after each', text => text.replace(/\r?\n/g, '$&$&')],
     ['no blank lines', text => text.replace(/(\r?\n)+/g, '$1')],
     ['spaces at line ends', text => text.replace(/\r?\n/g, ' $&')],
+    ['decomposed letters', text => text.normalize('NFD')],
+    ['no-break spaces', text => text.replaceAll(' ', '\u00a0')],
     ['no last line end', text => text.trimEnd()],
   ])('reads the same with %s', async (_, change) => {
     for (const { id, name, bytes } of texts) {

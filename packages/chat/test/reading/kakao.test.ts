@@ -36,6 +36,11 @@ describe('KakaoTalk on a phone', () => {
     ]);
   });
 
+  it('keeps a typed date in its message', async () => {
+    const chat = await read(phone(STAMP, '그럼\n2024년 4월 5일 어때?'));
+    expect(chat.messages.textAt(0)).toBe('그럼\n2024년 4월 5일 어때?');
+  });
+
   it('takes both Japanese spellings for one format', async () => {
     expect((await read(phone('2024年3月15日 15:07') + phone('2024/03/15 15:07'))).skipped).toBe(0);
   });
@@ -87,7 +92,13 @@ describe('a KakaoTalk CSV saved again by a spreadsheet', () => {
   };
 
   it.each([
-    ...['3/15/24 15:07', '15/03/2024 15:07', '15.03.2024 15:07:00', '3/15/2024 3:07:00 PM'],
+    ...[
+      '45366.6298611111',
+      '3/15/24 15:07',
+      '15/03/2024 15:07',
+      '15.03.2024 15:07:00',
+      '3/15/2024 3:07:00 PM',
+    ],
     ...[
       '2024-03-15T15:07:00.000',
       '2024. 3. 15 오후 3:07:00',

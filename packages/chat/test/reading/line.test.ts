@@ -62,6 +62,12 @@ describe('LINE on a phone', () => {
     expect(await textsOf('line/ios-en-stray-quote.txt')).toContain('"all of it quoted"');
   });
 
+  it('has too few messages when nothing is under the title', async () => {
+    expect(await refusalOf(read('[LINE] Annとのトーク履歴\n保存日時：2025/03/14 09:05\n\n'))).toBe(
+      'tooFewMessages'
+    );
+  });
+
   it('stays a LINE chat when more WhatsApp lines are pasted into it', async () => {
     const chat = await read(day('Fri, 3/14/2025') + '27/03/2025, 21:41 - Cy: hi\n'.repeat(40));
     expect([chat.messenger, chat.messages.count]).toEqual(['line', 10]);
@@ -85,6 +91,12 @@ describe('LINE on a computer', () => {
       expect([chat.names, chat.messages.count]).toEqual([names, 11]);
     }
   );
+
+  it('has one sender when the other only called', async () => {
+    expect(await refusalOf(read(`${chatOf(['Ann', 'Ann'])}09:06 Bob Lee Missed call`))).toBe(
+      'oneSender'
+    );
+  });
 
   it('tells notices, calls and files from typed text', async () => {
     const bodies = [

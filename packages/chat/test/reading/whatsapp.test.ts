@@ -117,6 +117,15 @@ describe('WhatsApp records', () => {
     ]);
   });
 
+  it('keeps typed right-to-left text on a phone that writes left to right', async () => {
+    const lines = [markedIphone(`Ann: is it? ☔ ${L}image omitted`), iphone('Bob: \u200fمرحبا')];
+    const chat = await read(exchange(iphone) + lines.join('\n'));
+    expect(chat.tally.sides).toMatchObject([
+      { count: 6, media: 1, emoji: 1, questions: 0 },
+      { count: 6 },
+    ]);
+  });
+
   it('gives what was typed, without tags and marks', async () => {
     const messages = await added(
       iphone,

@@ -2,12 +2,13 @@ import { LINE, type Layout, type LineReader, type LineType, type Page } from '..
 import { indexesOf, lineHead, nextLineHead } from '../../parsing/lines';
 import { createNameReader } from '../../parsing/names';
 import { createStampReader, defineStamp } from '../../parsing/stamps';
-import { dateRules, DAY, isTitle } from './headings';
+import { ANY_DATE } from '../../time/writtenDate';
+import { dateRules, isTitle } from './headings';
 import { isRoomNotice, markers } from './markers';
 import { BARE_DELETED } from './phrases';
 
 const NAME_END = '] [';
-const DAY_LINE = new RegExp(`^-{10,20} ?${DAY} ?-{10,20}$`);
+const DAY_LINE = new RegExp(`^-{10}\\D*?(${ANY_DATE})\\D*-{10}$`);
 
 const stamp = defineStamp({ close: '\\]' });
 
@@ -58,6 +59,6 @@ export const brackets: Layout = {
   messenger: 'kakao_pc',
   findMessageLines: sample => indexesOf(sample, isMessage),
   createReader,
-  markers,
+  markersFor: () => markers,
   dates: dateRules,
 };

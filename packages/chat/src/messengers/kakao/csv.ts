@@ -6,6 +6,8 @@ import { createNameReader, nameBefore } from '../../parsing/names';
 import { SPACE } from '../../parsing/patterns';
 import { createStampReader, defineStamp } from '../../parsing/stamps';
 import type { Progress } from '../../progress';
+import { DAY } from '../../time/units';
+import { wallToIso } from '../../time/wallTime';
 import { ANY_DATE } from '../../time/writtenDate';
 import { csvMarkers } from './markers';
 
@@ -54,13 +56,22 @@ function parsePiece(text: string, start: number, delimiter: string) {
   }
 }
 
+const SERIAL_DATE = /^\d{5}[.,]\d+$/;
+const SERIAL_OF_1970 = 25_569;
+
+/** A cell that lost its format holds a spreadsheet's count of days, such as `45524.5072`. */
+function spellOut(cell: string): string {
+  if ((cell[5] !== '.' && cell[5] !== ',') || !SERIAL_DATE.test(cell)) return cell;
+  return wallToIso(Math.round((Number(cell.replace(',', '.')) - SERIAL_OF_1970) * DAY));
+}
+
 function rewriteRows(rows: readonly string[][], { date, user, message }: Table['columns']): string {
   const pieces: (string | undefined)[] = [];
   const rowStart = `\n${ROW}`;
   for (let index = 0; index < rows.length; index++) {
     const row = rows[index]!;
     // A row with no date is a notice.
-    if (row[date]) pieces.push(rowStart, row[user], CELL, row[date], CELL, row[message]);
+    if (row[date]) pieces.push(rowStart, row[user], CELL, spellOut(row[date]), CELL, row[message]);
   }
   return pieces.join('');
 }
@@ -115,6 +126,6 @@ export const csv: Layout = {
   },
   toLines,
   createReader,
-  markers: csvMarkers,
+  markersFor: () => csvMarkers,
   dates: { formatOf: date => date.shape },
 };

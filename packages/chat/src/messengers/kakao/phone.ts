@@ -4,7 +4,7 @@ import { createNameReader, nameBefore } from '../../parsing/names';
 import { SPACE } from '../../parsing/patterns';
 import { createStampReader, defineStamp, type Stamp } from '../../parsing/stamps';
 import { ANY_DATE } from '../../time/writtenDate';
-import { dateRules, DAY, isTitle } from './headings';
+import { dateRules, isTitle } from './headings';
 import { markers } from './markers';
 import { BARE_DELETED } from './phrases';
 
@@ -12,29 +12,36 @@ const NAME_END = ' : ';
 /** A comma opens a message or an Android notice; a colon opens an iPhone notice. */
 const close = '[,:] ';
 
-const DAY_LINE = new RegExp(`^${DAY}$`);
+/** An iPhone's day line: `2024년 3월 5일 화요일` or `Tuesday, March 5, 2024`. */
+const DAY_LINE = new RegExp(
+  `^(?:[A-Z][a-z]+day,? ${ANY_DATE}|${ANY_DATE} ?(?:.요일|.曜日|\\(.\\)))$`
+);
 
 function createReader(page: Page, stamp: Stamp): LineReader {
   const { text, header } = page;
   const readStamp = createStampReader(page, stamp);
   const readName = createNameReader(page, NAME_END, rest => nameBefore(NAME_END, rest));
 
-  const opensRecord = (line: string) =>
-    line === '' || BARE_DELETED.includes(line) || stamp.match(line) !== null;
+  const isBareStamp = (line: string) => stamp.match(`${line}, `)?.[0] === `${line}, `;
+  const isAppWritten = (line: string) =>
+    line === '' ||
+    BARE_DELETED.includes(line) ||
+    DAY_LINE.test(line) ||
+    stamp.match(`${line}, `) !== null;
 
-  /** Android's day line is a bare stamp. People type dates too, so what follows has to fit. */
+  /** People type dates too, so a day line has to have the right neighbours. */
   function readUnstamped(start: number, end: number): LineType {
     const line = lineHead(text, start, end);
     if (BARE_DELETED.includes(line) || isTitle(text, end)) return LINE.notice;
-    const day = DAY_LINE.exec(line)?.[1];
-    if (day === undefined && stamp.rest(`${line}, `) !== '') return LINE.continuation;
-
+    if (DAY_LINE.test(line) && isAppWritten(nextLineHead(text, end))) {
+      header.date = line;
+      return LINE.notice;
+    }
+    if (!isBareStamp(line)) return LINE.continuation;
+    // Android's day line repeats the stamp of the message under it.
     const next = nextLineHead(text, end);
-    const afterBlank = header.date === '' || followsBlankLine(text, start);
-    if (!opensRecord(next) && !(afterBlank && DAY_LINE.test(next))) return LINE.continuation;
-    if (!afterBlank && !(day ? day !== line : next.startsWith(line))) return LINE.continuation;
-    header.date = day ?? header.date;
-    return LINE.notice;
+    const isDayLine = followsBlankLine(text, start) ? isAppWritten(next) : next.startsWith(line);
+    return isDayLine ? LINE.notice : LINE.continuation;
   }
 
   return (start, end) => {
@@ -57,7 +64,7 @@ export const phone: Layout = {
   messenger: 'kakao_mobile',
   findMessageLines: sample => findMessages(sample, datedStamp),
   createReader: page => createReader(page, datedStamp),
-  markers,
+  markersFor: () => markers,
   dates: dateRules,
 };
 

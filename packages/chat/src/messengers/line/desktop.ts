@@ -44,6 +44,6 @@ export const desktop: Layout = {
   findMessageLines: sample => findTimedLines(sample, stamp),
   createReader,
   findNames: findDesktopNames,
-  markers: desktopMarkers,
+  markersFor: () => desktopMarkers,
   dates: dateRules,
 };

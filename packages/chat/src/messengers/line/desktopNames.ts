@@ -1,8 +1,10 @@
 import { lineHead } from '../../parsing/lines';
 import { cleanName } from '../../parsing/names';
+import { anyOf } from '../../parsing/patterns';
 import type { Records } from '../../parsing/records';
 import { inBatches, type Progress } from '../../progress';
 import { noticeSubject } from './markers';
+import { CALL_TIME, MISSED_CALLS, NOTICES } from './phrases';
 
 /** The timed lines that open alike. */
 interface Group {
@@ -20,8 +22,15 @@ const MIN_SHARE_IN_ORDER = 0.8;
 const MAX_NAMES = 8;
 
 const wholeWords = (text: string) => text.slice(0, text.lastIndexOf(' ') + 1);
+
+/** From one of these on, a line is surely body. */
+const BODY = new RegExp(
+  `(?:\\r?\\n|\\u260e|${anyOf([...CALL_TIME, ...MISSED_CALLS, ...NOTICES])})[^]*`
+);
+
+/** What follows a line's first word, as far as it could be a name. */
 const openingOf = ({ text, start, end }: Records, index: number) =>
-  lineHead(text, start[index]!, end[index]!).replace(/\r?\n[^]*/, ' …');
+  lineHead(text, start[index]!, end[index]!).replace(BODY, body => (/^\s/.test(body) ? ' …' : '…'));
 
 function addLine(records: Records, group: Group, index: number): void {
   const start = records.start[index]!;
@@ -47,8 +56,10 @@ async function groupLines(
       const key = keyOf(index);
       if (key === undefined) continue;
       let group = groups.get(key);
-      if (!group)
-        groups.set(key, (group = { firstWord: records.name[index]!, size: 0, shared: '' }));
+      if (!group) {
+        group = { firstWord: records.name[index]!, size: 0, shared: '' };
+        groups.set(key, group);
+      }
       addLine(records, group, index);
     }
   });

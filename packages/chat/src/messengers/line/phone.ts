@@ -4,6 +4,7 @@ import { createNameReader, nameBefore } from '../../parsing/names';
 import { createStampReader, defineStamp } from '../../parsing/stamps';
 import { createDayReader, dateRules, findTimedLines, isShapedLikeHeader } from './dayHeaders';
 import { phoneMarkers } from './markers';
+import { TITLE_START } from './phrases';
 
 const stamp = defineStamp({ close: '\\t' });
 
@@ -48,8 +49,14 @@ function createReader(page: Page): LineReader {
 /** `09:05⇥Name⇥text` under a day header. */
 export const phone: Layout = {
   messenger: 'line',
-  findMessageLines: sample => findTimedLines(sample, stamp),
+  findMessageLines: sample => {
+    // A title with nothing under it is still an export, of too few messages.
+    const written = sample.filter(line => line.trim() !== '');
+    return written.length <= 2 && TITLE_START.test(written[0] ?? '')
+      ? [0]
+      : findTimedLines(sample, stamp);
+  },
   createReader,
-  markers: phoneMarkers,
+  markersFor: () => phoneMarkers,
   dates: dateRules,
 };

@@ -97,6 +97,8 @@ export const WEEKDAYS = [
   'วันจันทร์ วันอังคาร วันพุธ วันพฤหัสบดี วันศุกร์ วันเสาร์ วันอาทิตย์',
 ];
 
+export const TITLE_START = /^(?:\[LINE\]|Chat history) /;
+
 export const TITLES = [
   /^(?:\[LINE\] )?(?:Chat history with|Chat with|Chat mit|ประวัติการแชทกับ) (.+)$/,
   /^(?:\[LINE\] )?(.+)とのトーク(?:履歴)?$/,

@@ -1,12 +1,13 @@
 import { LINE, type Layout, type LineReader, type Page } from '../../parsing/layout';
 import { indexesOf } from '../../parsing/lines';
-import type { Markers } from '../../parsing/markers';
 import { cleanName, createNameReader, nameBefore } from '../../parsing/names';
 import { MARK, SPACE } from '../../parsing/patterns';
 import { createStampReader, defineStamp, type Stamp } from '../../parsing/stamps';
 import { NUMERIC_DATE } from '../../time/writtenDate';
 import { findColonNames, NAME_END } from './colonNames';
-import { androidMarkers, iphoneMarkers, MARKS, NAMELESS_CALL } from './markers';
+import { iphoneMarkers, NAMELESS_CALL } from './iphoneMarkers';
+import { androidMarkers } from './markers';
+import { isMark } from './marks';
 import { ENCRYPTION } from './phrases';
 
 const date = {
@@ -74,7 +75,7 @@ function createBracketReader(page: Page, stamp: Stamp): LineReader {
   return (start, end) => {
     if (crlfOnly && text[start - 2] !== '\r' && isPasted(start)) return LINE.continuation;
     // Without its mark, the stamp is like the one before and so is read faster.
-    const hasMark = text[start] !== '[' && MARKS.includes(text[start]!);
+    const hasMark = text[start] !== '[' && isMark(text[start]);
     const stampEnd = readStamp(hasMark ? start + 1 : start);
     if (stampEnd === -1) return LINE.continuation;
     if (readName(stampEnd, end)) return LINE.record;
@@ -85,13 +86,17 @@ function createBracketReader(page: Page, stamp: Stamp): LineReader {
   };
 }
 
-function defineLayout(stamp: Stamp, markers: Markers, createReader = createPlainReader): Layout {
+function defineLayout(
+  stamp: Stamp,
+  markersFor: Layout['markersFor'],
+  createReader = createPlainReader
+): Layout {
   return {
     messenger: 'whatsapp',
     findMessageLines: sample => indexesOf(sample, line => stamp.match(line) !== null),
     createReader: page => createReader(page, stamp),
     findNames: findColonNames,
-    markers,
+    markersFor,
     dates: { formatOf: written => written.shape },
   };
 }
@@ -99,7 +104,7 @@ function defineLayout(stamp: Stamp, markers: Markers, createReader = createPlain
 /** `27/03/2025, 21:41 - Name: text` */
 export const android = defineLayout(
   defineStamp({ open: `${MARK}{0,3}`, date, close: `${MARK}?${SPACE}- ` }),
-  androidMarkers
+  () => androidMarkers
 );
 
 /** `[27/03/2025, 21:41:35] Name: text`, from an iPhone or a computer. */
