@@ -3,20 +3,9 @@ import { inBatches, type Progress } from '../progress';
 import { findEmojiCandidate, isEmojiAt } from '../stats/emoji';
 import { isLinkAt, isQuestionMarkAt } from '../stats/punctuation';
 import { bodyOf, type Records } from './records';
+import { createSearcher, finderOf, type Finder } from './search';
 
 type TextColumns = Pick<Messages, 'flags' | 'textLength'>;
-
-/** A batch of messages, and the stretch of text that holds them. */
-interface Batch {
-  from: number;
-  to: number;
-  text: string;
-  /** Where `text` starts in the whole text. */
-  offset: number;
-}
-
-/** Finds the next place of interest in a batch's text; -1 if there is none. */
-type Finder = (text: string, from: number) => number;
 
 /** One thing to look for in messages. */
 interface Search {
@@ -25,11 +14,6 @@ interface Search {
   /** Whether a place in the whole text, inside the message at `index`, earns the flag. */
   confirm?: (at: number, index: number) => boolean;
 }
-
-const finderOf =
-  (phrase: string): Finder =>
-  (text, from) =>
-    text.indexOf(phrase, from);
 
 function listSearches({ text, start, end }: Records, ownEmoji: readonly string[]): Search[] {
   const isLink = (at: number) => isLinkAt(text, at);
@@ -49,23 +33,6 @@ function listSearches({ text, start, end }: Records, ownEmoji: readonly string[]
   ];
 }
 
-/** Jumps from one find to the next, so that a message with none costs nothing. */
-function runSearch(records: Records, flags: Uint8Array, batch: Batch, search: Search): void {
-  const { start, end, kind } = records;
-  const { text, offset, to } = batch;
-  const { flag, find, confirm } = search;
-  let index = batch.from;
-  for (let found = find(text, 0); found !== -1;) {
-    const at = offset + found;
-    while (end[index]! <= at) if (++index === to) return;
-    let next = end[index]!;
-    if (at < start[index]!) next = start[index]!;
-    else if (confirm && !confirm(at, index)) next = at + 1;
-    else if (flag === FLAG.emoji || kind[index] === KIND.text) flags[index]! |= flag;
-    found = find(text, next - offset);
-  }
-}
-
 /** Finds what each message holds, and each text's length, without copying it out of the text. */
 export async function describeTexts(
   records: Records,
@@ -78,9 +45,14 @@ export async function describeTexts(
 
   await inBatches(records.count, progress, (from, to) => {
     const { start, end, kind, form } = records;
-    const offset = start[from]!;
-    const batch = { from, to, offset, text: records.text.slice(offset, end[to - 1]) };
-    searches.forEach(search => runSearch(records, flags, batch, search));
+    const search = createSearcher(records, from, to);
+    searches.forEach(({ flag, find, confirm }) =>
+      search(find, (index, at) => {
+        if (confirm && !confirm(at, index)) return false;
+        if (kind[index] === KIND.text || flag === FLAG.emoji) flags[index]! |= flag;
+        return true;
+      })
+    );
 
     for (let index = from; index < to; index++) {
       if (kind[index] !== KIND.text) continue;

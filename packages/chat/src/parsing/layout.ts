@@ -32,6 +32,8 @@ export interface Header {
 /** The text under scan, and what its readers share. */
 export interface Page {
   text: string;
+  /** `text.startsWith`, which both Hermes and V8 call faster once it is bound. */
+  hasAt: (phrase: string, at: number) => boolean;
   /** Lines from all over the text, beginning with its first. */
   sample: readonly string[];
   header: Header;

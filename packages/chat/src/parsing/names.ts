@@ -25,7 +25,7 @@ interface Label {
  * line that starts with neither of the last two names.
  */
 export function createNameReader(
-  { text, header, names }: Page,
+  { text, hasAt, header, names }: Page,
   separator: string,
   findName: (rest: string) => string | null
 ): (at: number, lineEnd: number) => boolean {
@@ -45,8 +45,8 @@ export function createNameReader(
 
   return (at, lineEnd) => {
     let label: Label | undefined;
-    if (newer && text.startsWith(newer.text, at)) label = newer;
-    else if (older && text.startsWith(older.text, at)) label = older;
+    if (newer && hasAt(newer.text, at)) label = newer;
+    else if (older && hasAt(older.text, at)) label = older;
     else label = findLabel(at, lineEnd);
     if (!label) return false;
     const labelEnd = at + label.text.length;

@@ -80,7 +80,12 @@ export async function scan(
   progress: Progress
 ): Promise<Records> {
   const header = { date: '', time: 0, name: 0, bodyStart: 0, closingQuote: -1 };
-  const page: Page = { ...source, header, names: [] };
+  const page: Page = {
+    ...source,
+    hasAt: source.text.startsWith.bind(source.text),
+    header,
+    names: [],
+  };
   const records = createRecords(page.text, page.names);
   const scanUpTo = createScanner(page, layout, records);
   await inBatches(page.text.length, progress, (_, to) => scanUpTo(to), BATCH_LENGTH);

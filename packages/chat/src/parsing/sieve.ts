@@ -1,5 +1,6 @@
 import type { Rule } from './markers';
 import type { Records } from './records';
+import { createSearcher, finderOf } from './search';
 
 type Clues = Omit<Rule, 'read'>;
 
@@ -38,35 +39,19 @@ function indexClues(rules: readonly Clues[]) {
     byFirst: fileBy(cluesOf('opens'), firstCode),
     byLast: fileBy(cluesOf('ends'), lastCode),
     multiLine: rules.reduce((bits, rule, index) => bits | (rule.spansLines ? 1 << index : 0), 0),
-    /** Each rests on its phrase's next place in the text, and searches again once passed. */
-    cursors: cluesOf('holds').map(clue => ({ ...clue, at: -1 })),
+    inner: cluesOf('holds'),
   };
 }
 
 /**
  * Makes a function that trims the records in a range and catches those that show a rule's clues.
- * A plain body costs it two character reads and no copy. Ranges must come in file order.
+ * A plain body costs it two character reads and no copy.
  */
 export function createSieve(
   records: Records,
   rules: readonly Clues[]
 ): (from: number, to: number, onCatch: Catch) => void {
   const clues = indexClues(rules);
-  let nearestCursor = -1;
-
-  function held(start: number, end: number): number {
-    const { text } = records;
-    let bits = 0;
-    nearestCursor = text.length;
-    for (let index = 0; index < clues.cursors.length; index++) {
-      const cursor = clues.cursors[index]!;
-      if (cursor.at < start) cursor.at = text.indexOf(cursor.phrase, start);
-      if (cursor.at === -1) cursor.at = text.length;
-      if (cursor.at < end) bits |= cursor.bit;
-      if (cursor.at < nearestCursor) nearestCursor = cursor.at;
-    }
-    return bits;
-  }
 
   function atEdge(candidates: readonly Clue[], at: number, isEnd: boolean): number {
     const { text } = records;
@@ -84,6 +69,15 @@ export function createSieve(
     const { text, start: starts, end: ends, form } = records;
     const { byShape, byFirst, byLast, multiLine } = clues;
     const space = 0x20;
+    const held = new Int32Array(to - from);
+    const search = createSearcher(records, from, to);
+    clues.inner.forEach(({ phrase, bit }) =>
+      search(finderOf(phrase), index => {
+        held[index - from]! |= bit;
+        return true;
+      })
+    );
+
     for (let index = from; index < to; index++) {
       let start = starts[index]!;
       let end = ends[index]!;
@@ -93,12 +87,11 @@ export function createSieve(
       while (first <= space && start < end) first = text.charCodeAt((starts[index] = ++start));
       if (start === end) first = last = 0;
 
-      let bits = byShape[shapeOf(end - start, first, last)]!;
+      let bits = byShape[shapeOf(end - start, first, last)]! | held[index - from]!;
       const openers = byFirst[first & 0xff];
       const closers = byLast[last & 0xff];
       if (openers) bits |= atEdge(openers, start, false);
       if (closers) bits |= atEdge(closers, end, true);
-      if (nearestCursor < end) bits |= held(start, end);
       if (form[index]) bits |= multiLine;
       if (bits !== 0) onCatch(index, bits);
     }

@@ -13,10 +13,8 @@ export interface StampGrammar {
   close: string;
 }
 
-export interface Stamp {
-  /** Matches at `at` only. */
-  match: (text: string, at?: number) => RegExpExecArray | null;
-}
+/** Matches a stamp that starts exactly at `at`. */
+export type Stamp = (text: string, at?: number) => RegExpExecArray | null;
 
 const GROUP = {
   before: 1,
@@ -41,12 +39,11 @@ export function defineStamp({ open = '', date, close }: StampGrammar): Stamp {
   const after = `(?:${GAP}(${DAY_PERIOD}))?${dateAfter}${close}`;
   const pattern = new RegExp(`(${before})${CLOCK}(${after})`, 'y');
 
-  const match: Stamp['match'] = (text, at = 0) => {
+  return (text, at = 0) => {
     pattern.lastIndex = at;
     const found = pattern.exec(text);
     return found && (!date || found[GROUP.dateBefore] || found[GROUP.dateAfter]) ? found : null;
   };
-  return { match };
 }
 
 const NO_PERIOD = -1;
@@ -66,7 +63,10 @@ function learn<T>(known: Map<string, T>, key: string, parse: (key: string) => T 
  * Patterns are slow on Hermes, and most stamps differ from the one before only in the clock. So the
  * pattern runs only when the text around the clock changes, and each clock is worked out once.
  */
-export function createStampReader({ text, header }: Page, stamp: Stamp): (at: number) => number {
+export function createStampReader(
+  { text, hasAt, header }: Page,
+  stamp: Stamp
+): (at: number) => number {
   const clocks = new Map<string, Clock>();
   const secondFields = new Map<string, number>();
   let before = '';
@@ -77,7 +77,7 @@ export function createStampReader({ text, header }: Page, stamp: Stamp): (at: nu
   let date = '';
 
   function readUnlikeLast(start: number): number {
-    const match = stamp.match(text, start);
+    const match = stamp(text, start);
     if (!match) return -1;
     before = match[GROUP.before]!;
     after = match[GROUP.after]!;
@@ -90,7 +90,7 @@ export function createStampReader({ text, header }: Page, stamp: Stamp): (at: nu
   }
 
   function read(start: number, isRetry?: boolean): number {
-    if (before === '' || text.startsWith(before, start)) {
+    if (before === '' || hasAt(before, start)) {
       let at = start + before.length;
       const written = text.slice(at, at + widestClock);
       const clock = clocks.get(written) ?? learn(clocks, written, parseClock);
@@ -100,7 +100,7 @@ export function createStampReader({ text, header }: Page, stamp: Stamp): (at: nu
         const field = text.slice(at, (at += SECONDS_WIDTH));
         seconds = secondFields.get(field) ?? learn(secondFields, field, parseSeconds);
       }
-      if (clock && seconds !== null && text.startsWith(after, at)) {
+      if (clock && seconds !== null && hasAt(after, at)) {
         const time = periodStart === NO_PERIOD ? clock.of24 : clock.of12;
         const isSecondHalf = time < periodStart && time + HALF_DAY >= periodStart;
         header.time = time + seconds + (isSecondHalf ? HALF_DAY : 0);

@@ -15,7 +15,7 @@ const stamp = defineStamp({ close: '\\]' });
 /** A name can hold brackets itself, so it runs up to the first `] [` that a time follows. */
 function findName(rest: string): string | null {
   let end = rest.indexOf(NAME_END);
-  while (end !== -1 && !stamp.match(rest, end + NAME_END.length)) {
+  while (end !== -1 && !stamp(rest, end + NAME_END.length)) {
     end = rest.indexOf(NAME_END, end + 1);
   }
   return end === -1 ? null : rest.slice(0, end);

@@ -22,12 +22,12 @@ function createReader(page: Page, stamp: Stamp): LineReader {
   const readStamp = createStampReader(page, stamp);
   const readName = createNameReader(page, NAME_END, rest => nameBefore(NAME_END, rest));
 
-  const isBareStamp = (line: string) => stamp.match(`${line}, `)?.[0] === `${line}, `;
+  const isBareStamp = (line: string) => stamp(`${line}, `)?.[0] === `${line}, `;
   const isAppWritten = (line: string) =>
     line === '' ||
     BARE_DELETED.includes(line) ||
     DAY_LINE.test(line) ||
-    stamp.match(`${line}, `) !== null;
+    stamp(`${line}, `) !== null;
 
   /** People type dates too, so a day line has to have the right neighbours. */
   function readUnstamped(start: number, end: number): LineType {
@@ -52,7 +52,7 @@ function createReader(page: Page, stamp: Stamp): LineReader {
 }
 
 const findMessages = (sample: readonly string[], stamp: Stamp) =>
-  indexesOf(sample, line => line.includes(NAME_END) && stamp.match(line) !== null);
+  indexesOf(sample, line => line.includes(NAME_END) && stamp(line) !== null);
 
 const datedStamp = defineStamp({
   date: { pattern: ANY_DATE, join: `(?:,|${SPACE}at)?${SPACE}` },

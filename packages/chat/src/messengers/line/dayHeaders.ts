@@ -35,10 +35,10 @@ export const dateRules: DateRules = {
 
 /** The timed lines, provided that one of them stands right under a day header. */
 export function findTimedLines(sample: readonly string[], stamp: Stamp): number[] {
-  const timed = indexesOf(sample, line => stamp.match(line) !== null);
-  const isUnderHeader = (index: number) =>
-    isShapedLikeHeader(sample[index - 1]?.trim() || sample[index - 2]?.trim() || '');
-  return timed.some(isUnderHeader) ? timed : [];
+  const isTimed = (line = '') => stamp(line) !== null;
+  const startsDay = (line: string, index: number) =>
+    isShapedLikeHeader(line.trim()) && (isTimed(sample[index + 1]) || isTimed(sample[index + 2]));
+  return sample.some(startsDay) ? indexesOf(sample, isTimed) : [];
 }
 
 /** Makes a function that says whether a line is a day header, and if so puts its date in force. */
@@ -52,7 +52,7 @@ export function createDayReader(
   return (start, end) => {
     const line = lineHead(text, start, end);
     const word = weekdayWord(line);
-    if (word === undefined || !stamp.match(nextLineHead(text, end))) return false;
+    if (word === undefined || !stamp(nextLineHead(text, end))) return false;
     // An unknown word is a weekday in a language not listed, or was typed: `due 14/03/2025`.
     if (!WEEKDAY_NUMBERS.has(word) && !isLikeLast(line)) return false;
     header.date = line;

@@ -19,7 +19,7 @@ function findClosingQuote(text: string, opening: number, firstLineEnd: number): 
   const lineEnd = lineEndAt(text, quote);
   if (lineHead(text, quote + 1, lineEnd) !== '') return -1;
   const next = nextLineHead(text, lineEnd);
-  return next === '' || stamp.match(next) || isShapedLikeHeader(next) ? quote : -1;
+  return next === '' || stamp(next) || isShapedLikeHeader(next) ? quote : -1;
 }
 
 function createReader(page: Page): LineReader {

@@ -53,7 +53,7 @@ function createPlainReader(page: Page, stamp: Stamp): LineReader {
 /** An iPhone ends a record with CRLF and breaks a line inside one with a bare LF. */
 function endsRecordsWithCrlf(sample: readonly string[], stamp: Stamp): boolean {
   const lines = sample.filter(line => line !== '');
-  const headers = indexesOf(lines, line => stamp.match(line) !== null);
+  const headers = indexesOf(lines, line => stamp(line) !== null);
   return headers.filter(index => lines[index - 1]?.endsWith('\r')).length > headers.length / 2;
 }
 
@@ -93,7 +93,7 @@ function defineLayout(
 ): Layout {
   return {
     messenger: 'whatsapp',
-    findMessageLines: sample => indexesOf(sample, line => stamp.match(line) !== null),
+    findMessageLines: sample => indexesOf(sample, line => stamp(line) !== null),
     createReader: page => createReader(page, stamp),
     findNames: findColonNames,
     markersFor,

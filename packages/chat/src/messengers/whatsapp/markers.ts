@@ -28,7 +28,7 @@ const MAP_LINK = /[:：]\s?https:\/\/maps\.google\.com\/\?q=\S{0,200}$/;
 const PLACE_LINK = /\shttps:\/\/foursquare\.com\/v\/\S{1,200}$/;
 
 export const location: Rule = {
-  holds: ['?q=', '.com/v/'],
+  holds: ['?q=', '.com/v'],
   read: body => (MAP_LINK.test(body) || PLACE_LINK.test(body) ? MEDIA : null),
 };
 
