@@ -24,19 +24,15 @@ export interface FoundChat extends Detected {
 
 async function readRecords(found: FoundChat, progress: Progress): Promise<Records> {
   const { layout, sample } = found;
-  const scanFrom = layout.toLines ? 0.6 : 0;
-  const scanTo = layout.findNames ? 0.8 : 1;
-  const text =
-    (await layout.toLines?.(found.text, sample, progress.part(0, scanFrom))) ?? found.text;
-  const records = await scan(
-    { text, sample, knownNames: [] },
-    layout,
-    progress.part(scanFrom, scanTo)
-  );
+  const rewritingShare = layout.toLines ? 0.7 : 0;
+  const rewriting = progress.part(0, rewritingShare);
+  const text = (await layout.toLines?.(found.text, sample, rewriting)) ?? found.text;
 
-  const knownNames = (await layout.findNames?.(records, progress.part(scanTo, 0.85))) ?? [];
+  const scanning = progress.part(rewritingShare, 1);
+  const records = await scan({ text, sample, knownNames: [] }, layout, scanning.part(0, 0.75));
+  const knownNames = (await layout.findNames?.(records, scanning.part(0.75, 0.8))) ?? [];
   if (knownNames.length === 0) return records;
-  return scan({ text, sample, knownNames }, layout, progress.part(0.85, 1));
+  return scan({ text, sample, knownNames }, layout, scanning.part(0.8, 1));
 }
 
 function listCalls(

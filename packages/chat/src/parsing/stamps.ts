@@ -75,6 +75,7 @@ export function createStampReader(
   let hasSeconds = false;
   let periodStart = NO_PERIOD;
   let date = '';
+  let hasMetPeriod = false;
 
   function readUnlikeLast(start: number): number {
     const match = stamp(text, start);
@@ -86,7 +87,12 @@ export function createStampReader(
     const period = match[GROUP.periodBefore] ?? match[GROUP.periodAfter];
     periodStart = period ? firstHourOf(period) * HOUR : NO_PERIOD;
     date = match[GROUP.dateBefore] ?? match[GROUP.dateAfter] ?? '';
-    return read(start, true);
+    const end = read(start, true);
+
+    // A typed `9:41 ` must not become the model for `9:41 PM `, which starts like it.
+    hasMetPeriod ||= period !== undefined;
+    if (hasMetPeriod && !period && after === ' ') widestClock = 0;
+    return end;
   }
 
   function read(start: number, isRetry?: boolean): number {

@@ -92,6 +92,13 @@ describe('LINE on a computer', () => {
     }
   );
 
+  it('keeps to a 12-hour clock after a typed time without one', async () => {
+    const chat = await read(
+      `${day('2025.03.14 Friday', { gap: ' ', time: '9:05 PM' })}10:15 lunch out\n9:06 PM Ann ok`
+    );
+    expect([chat.messages.count, chat.lastMessageAt]).toEqual([11, '2025-03-14T21:06:00']);
+  });
+
   it('has one sender when the other only called', async () => {
     expect(await refusalOf(read(`${chatOf(['Ann', 'Ann'])}09:06 Bob Lee Missed call`))).toBe(
       'oneSender'

@@ -136,11 +136,19 @@ describe('WhatsApp records', () => {
   });
 
   it('finds a name that holds a colon although notices mention it', async () => {
-    const notices = ['Gym: Bob is a contact', 'Your security code with Gym: Bob changed.'];
     const chat = await read(
-      exchange(android).replaceAll('Bob', 'Gym: Bob') + notices.map(android).join('\n')
+      `${android('Gym: Bob is a contact')}\n` +
+        exchange(android).replaceAll('Bob', 'Gym: Bob') +
+        android('Your security code with Gym: Bob changed.')
     );
     expect([chat.names, chat.messages.count]).toEqual([['Ann', 'Gym: Bob'], 10]);
+  });
+
+  it('keeps the name of someone who only sent attachments', async () => {
+    const chat = await read(
+      exchange(iphone).replace(/Bob: hi (\d)/g, `Bob: ${L}<attached: 0000000$1-PHOTO.jpg>`)
+    );
+    expect([chat.names, chat.tally.sides[1].media]).toEqual([['Ann', 'Bob'], 5]);
   });
 
   it('knows stickers unless Android left the media out', async () => {

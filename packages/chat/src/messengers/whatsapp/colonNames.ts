@@ -11,27 +11,30 @@ const MIN_RECORDS = 5;
 /** How one sender's records open. */
 interface Openings {
   firstBody: string;
-  /** The part of the name that each record so far repeats. */
-  shared: string;
+  /** What each record so far repeats. Unknown until there are two. */
+  shared?: string;
+  /** How many have a colon after it. A notice about that person repeats the name without one. */
   count: number;
   allAlike: boolean;
 }
 
+/** A name ends with its line, and before a label such as `<attached:` or `location: https:`. */
+const PAST_ANY_NAME = /[<\u200e\u200f\n]|[^\s:]+: https:/;
+
 const upToLastColon = (text: string) => text.slice(0, Math.max(0, text.lastIndexOf(NAME_END)));
 
 /** Null once the sender's records have no opening in common. */
-function narrow(openings: Openings | undefined, body: string): Openings | null {
-  const seen = openings ?? {
-    firstBody: body,
-    shared: upToLastColon(body),
-    count: 0,
-    allAlike: true,
-  };
-  // A notice about that person repeats the name too, but with no colon after it.
-  while (!body.startsWith(seen.shared)) seen.shared = upToLastColon(seen.shared);
-  if (body.startsWith(NAME_END, seen.shared.length)) seen.count++;
-  seen.allAlike &&= body === seen.firstBody;
-  return seen.shared === '' ? null : seen;
+function narrow(seen: Openings | undefined, body: string): Openings | null {
+  if (!seen) return { firstBody: body, count: body.includes(NAME_END) ? 1 : 0, allAlike: true };
+  const example = seen.count > 0 ? seen.firstBody : body;
+  let shared = seen.shared ?? upToLastColon(example.split(PAST_ANY_NAME, 1)[0]!);
+  while (!body.startsWith(shared) || !seen.firstBody.startsWith(shared)) {
+    shared = upToLastColon(shared);
+  }
+  seen.shared = shared;
+  if (body.startsWith(NAME_END, shared.length)) seen.count++;
+  seen.allAlike &&= body.trimEnd() === seen.firstBody.trimEnd();
+  return shared === '' ? null : seen;
 }
 
 /** Finds contact names that hold `: `, such as `Climbing: Ludo`, by what every record repeats. */
