@@ -10,6 +10,7 @@ const BATCH_SIZE = 2048;
 export interface Progress {
   /** Says that `done`, from 0 to 1, of this stretch is finished, and pauses if a pause is due. */
   reach: (done: number) => Promise<void>;
+  isDue: () => boolean;
   /** The part of this stretch between two of its points. */
   part: (from: number, to: number) => Progress;
 }
@@ -17,12 +18,14 @@ export interface Progress {
 export function createProgress(pause: ReadOptions['pause']): Progress {
   let sliceStart = Date.now();
   let furthest = 0;
+  const isDue = () => pause !== undefined && Date.now() - sliceStart >= SLICE_MS;
 
   const stretch = (start: number, size: number): Progress => ({
+    isDue,
     reach: async done => {
-      if (!pause || Date.now() - sliceStart < SLICE_MS) return;
+      if (!isDue()) return;
       furthest = Math.min(1, Math.max(furthest, start + done * size));
-      await pause(furthest);
+      await pause?.(furthest);
       sliceStart = Date.now();
     },
     part: (from, to) => stretch(start + from * size, (to - from) * size),
@@ -43,6 +46,6 @@ export async function inBatches(
   for (let from = 0; from < total; from += size) {
     const to = Math.min(total, from + size);
     work(from, to);
-    await progress.reach(to / total);
+    if (progress.isDue()) await progress.reach(to / total);
   }
 }

@@ -12,7 +12,7 @@ export interface Detected {
 
 const OPENING_SIZE = 8 * 1024;
 const WINDOW_SIZE = 1024;
-const WINDOWS = 24;
+const WINDOWS = 16;
 
 /** All lines of a short text; of a long one, its opening and evenly spread windows. CRs stay. */
 function sampleLines(text: string): string[] {

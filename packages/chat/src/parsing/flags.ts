@@ -33,6 +33,15 @@ function listSearches({ text, start, end }: Records, ownEmoji: readonly string[]
   ];
 }
 
+function measure(records: Records, lengths: Uint32Array, from: number, to: number): void {
+  const { start, end, kind, form } = records;
+  const { text } = KIND;
+  for (let index = from; index < to; index++) {
+    if (kind[index] !== text) continue;
+    lengths[index] = form[index] ? bodyOf(records, index).length : end[index]! - start[index]!;
+  }
+}
+
 /** Finds what each message holds, and each text's length, without copying it out of the text. */
 export async function describeTexts(
   records: Records,
@@ -44,7 +53,7 @@ export async function describeTexts(
   const searches = listSearches(records, ownEmoji);
 
   await inBatches(records.count, progress, (from, to) => {
-    const { start, end, kind, form } = records;
+    const { kind } = records;
     const search = createSearcher(records, from, to);
     searches.forEach(({ flag, find, confirm }) =>
       search(find, (index, at) => {
@@ -54,10 +63,7 @@ export async function describeTexts(
       })
     );
 
-    for (let index = from; index < to; index++) {
-      if (kind[index] !== KIND.text) continue;
-      textLength[index] = form[index] ? bodyOf(records, index).length : end[index]! - start[index]!;
-    }
+    measure(records, textLength, from, to);
   });
   return { flags, textLength };
 }

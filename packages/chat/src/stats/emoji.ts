@@ -21,14 +21,13 @@ export function findEmojiCandidate(text: string, from: number): number {
 
 const answers = new Map<number | string, boolean>();
 
-function hasEmoji(key: number | string): boolean {
-  let answer = answers.get(key);
-  if (answer === undefined) {
-    answer = (typeof key === 'string' ? key : String.fromCodePoint(key)).search(EMOJI) !== -1;
-    answers.set(key, answer);
-  }
+function ask(key: number | string): boolean {
+  const answer = (typeof key === 'string' ? key : String.fromCodePoint(key)).search(EMOJI) !== -1;
+  answers.set(key, answer);
   return answer;
 }
+
+const hasEmoji = (key: number | string) => answers.get(key) ?? ask(key);
 
 const KEYCAP = 0x20e3;
 const isFlagLetter = (code: number) => code >= 0x1f1e6 && code <= 0x1f1ff;
