@@ -68,6 +68,14 @@ describe('an export that was saved again', () => {
     ['LF', text => text.replaceAll('\r\n', '\n')],
     ['CRLF', text => text.replace(/\r?\n/g, '\r\n')],
     ['CR', text => text.replace(/\r?\n/g, '\r')],
+    [
+      'mixed line ends',
+      text =>
+        text
+          .split(/\r?\n/)
+          .map((line, n) => (n % 3 ? `${line}\r` : line))
+          .join('\n'),
+    ],
     ['a BOM', text => `\ufeff${text}`],
     ['a title above', text => `Our chat, 2025\n\n${text}`],
     ['blank lines around', text => `${'\n'.repeat(20)}${text}\n \n\n`],

@@ -6,6 +6,7 @@ import { createStampReader, defineStamp, type Stamp } from '../../parsing/stamps
 import { NUMERIC_DATE } from '../../time/writtenDate';
 import { findColonNames, NAME_END } from './colonNames';
 import { iphoneMarkers, NAMELESS_CALL } from './iphoneMarkers';
+import { endsRecordsWithCrlf } from './lineEnds';
 import { androidMarkers } from './markers';
 import { isMark } from './marks';
 import { ENCRYPTION } from './phrases';
@@ -50,13 +51,6 @@ function createPlainReader(page: Page, stamp: Stamp): LineReader {
   };
 }
 
-/** An iPhone ends a record with CRLF and breaks a line inside one with a bare LF. */
-function endsRecordsWithCrlf(sample: readonly string[], stamp: Stamp): boolean {
-  const lines = sample.filter(line => line !== '');
-  const headers = indexesOf(lines, line => stamp(line) !== null);
-  return headers.filter(index => lines[index - 1]?.endsWith('\r')).length > headers.length / 2;
-}
-
 function createBracketReader(page: Page, stamp: Stamp): LineReader {
   const { text, header } = page;
   const readStamp = createStampReader(page, stamp);
@@ -64,7 +58,7 @@ function createBracketReader(page: Page, stamp: Stamp): LineReader {
     rest.startsWith(DASH) ? null : findName(rest, page.knownNames)
   );
   const nobody = page.names.push('') - 1;
-  const crlfOnly = endsRecordsWithCrlf(page.sample, stamp);
+  const crlfOnly = endsRecordsWithCrlf(page, stamp);
 
   function isPasted(lineStart: number): boolean {
     let at = lineStart - 2;
