@@ -33,7 +33,9 @@ export function TierTable(): ReactElement {
           { label: t('person.graph'), cells: [no, yes] },
         ]}
       />
-      <Text variant="small">{t('paywall.limits', { count: premium.month })}</Text>
+      <Text variant="small">
+        {t('reading.unlocksNewOnes')} {t('paywall.limits', { count: premium.month })}
+      </Text>
     </Panel>
   );
 }

@@ -33,7 +33,8 @@ export function createSubscription({
   now,
 }: SubscriptionOptions): Subscription {
   const proof = createStore<StoreProof | null>(() => null);
-  let latestAsk = 0;
+  let asked = 0;
+  let answered = 0;
 
   function accept(fresh: Entitlement): void {
     const known = entitlement.getState();
@@ -53,14 +54,15 @@ export function createSubscription({
     proof,
 
     async refresh() {
-      const ask = ++latestAsk;
+      const ask = ++asked;
       try {
         const [fresh, freshProof] = await Promise.all([
           billing.getEntitlement(),
           billing.getProof(),
         ]);
         // An answer from before a purchase must not undo the one from after it.
-        if (ask !== latestAsk) return;
+        if (ask < answered) return;
+        answered = ask;
         accept(fresh);
         if (freshProof?.proof !== proof.getState()?.proof) proof.setState(freshProof, true);
       } catch {

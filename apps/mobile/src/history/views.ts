@@ -1,5 +1,5 @@
 import { appOf } from '../importing/messengerApps';
-import { newPerson } from '../importing/participants';
+import { loadPerson } from '../importing/people';
 import {
   ownerOf,
   type Analysis,
@@ -32,22 +32,8 @@ export interface OwnerView {
   readings: Reading[];
 }
 
-/** A Person whose own record can't be read is made again from an analysis, so that none is lost. */
-async function loadPerson(
-  history: History,
-  ownerId: OwnerId,
-  analysis?: Analysis
-): Promise<Person | null> {
-  const stored = await history.person(ownerId);
-  if (stored || !analysis?.personId) return stored;
-  return newPerson(analysis.personId, analysis.createdAt, {
-    self: analysis.selfName,
-    other: analysis.otherName,
-  });
-}
-
 async function withName(history: History, analysis: Analysis): Promise<NamedAnalysis> {
-  const person = await loadPerson(history, ownerOf(analysis), analysis);
+  const person = await loadPerson(history, ownerOf(analysis));
   const [firstName = ''] = analysis.otherName.split(' ');
   return { analysis, person, name: person?.nickname ?? firstName };
 }
@@ -87,5 +73,5 @@ export async function loadOwner(
     history.analyses({ ownerId }, limit),
     history.readings({ ownerId }, limit),
   ]);
-  return { person: await loadPerson(history, ownerId, analyses[0]), analyses, readings };
+  return { person: await loadPerson(history, ownerId), analyses, readings };
 }

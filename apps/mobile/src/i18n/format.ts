@@ -76,7 +76,8 @@ export function createFormat({ tag, uses24HourClock, t, now }: FormatOptions): F
     date,
     day,
     tick,
-    range: (from, to) => t('time.range', { from: date(from), to: date(to) }),
+    range: (from, to) =>
+      date(from) === date(to) ? date(to) : t('time.range', { from: date(from), to: date(to) }),
     month: iso => show(DateTime.fromISO(iso), { month: 'short', year: 'numeric' }),
     moment(iso) {
       const time = show(DateTime.fromISO(iso), { hour: 'numeric', minute: '2-digit', hourCycle });

@@ -6,6 +6,7 @@ import type { Analysis, History, Person } from '../storage';
 import { analyze } from './analyze';
 import { breathe, throwIfAborted } from './breathe';
 import { alsoKnownAs, namesOf, newPerson, withFields, type Participants } from './participants';
+import { loadPeople } from './people';
 import { readFiles, type ReadChat } from './readFiles';
 
 export type ImportState =
@@ -26,6 +27,8 @@ export interface OpenChat {
 export interface Importer {
   state: StoreApi<ImportState>;
   openChat: StoreApi<OpenChat | null>;
+  /** Whether Participant confirm holds typed text, which a new import would lose. */
+  typing: StoreApi<boolean>;
   /** Replaces any import under way. */
   start: (files: readonly ChatFile[]) => Promise<void>;
   startSample: () => Promise<void>;
@@ -101,12 +104,13 @@ export function createImporter({ history, files, now, newId }: ImporterOptions):
       throwIfAborted(signal);
       if (known) return hold(known, read);
       if (isSample) return save(read.chat, read.chat.exporter ?? 0, null, signal);
-      return { step: 'confirming', read, people: await history.people(), saving: false };
+      return { step: 'confirming', read, people: await loadPeople(history), saving: false };
     });
 
   return {
     state,
     openChat,
+    typing: createStore(() => false),
     start: chatFiles => open(chatFiles, false),
     startSample: () => open([files.sample()], true),
 

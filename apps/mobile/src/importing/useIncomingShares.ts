@@ -1,13 +1,15 @@
 import { useEffect, useEffectEvent } from 'react';
+import { useStore } from 'zustand';
 
 import { useWording } from '../i18n';
 import { useRuntime } from '../services';
 import { showToast } from '../shell';
 
-/** Imports what is shared to the app. Shares wait until `ready`; the latest one is shown. */
+/** Imports what is shared to the app. A share waits while it would cost the user typed text. */
 export function useIncomingShares(ready: boolean, onStarted: () => void): void {
   const { services, importer } = useRuntime();
   const { shares } = services;
+  const typing = useStore(importer.typing);
   const { t } = useWording();
 
   const takeAll = useEffectEvent(async () => {
@@ -27,8 +29,8 @@ export function useIncomingShares(ready: boolean, onStarted: () => void): void {
   });
 
   useEffect(() => {
-    if (!ready) return;
+    if (!ready || typing) return;
     void takeAll();
     return shares.subscribe(() => void takeAll());
-  }, [ready, shares]);
+  }, [ready, typing, shares]);
 }

@@ -1,6 +1,7 @@
 import type { Chat, Sender } from '@warmread/chat';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
+import { useRuntime } from '../services';
 import type { Person } from '../storage';
 import { fieldsOf, isEdited, recognise, relink, type PersonFields } from './participants';
 import type { ReadChat } from './readFiles';
@@ -34,10 +35,17 @@ export function useParticipantsForm(
   });
   const [values, setValues] = useState(initial);
 
+  const { typing } = useRuntime().importer;
+  const hasTypedText = isEdited(values.fields, values.person);
+  useEffect(() => {
+    typing.setState(hasTypedText);
+    return () => typing.setState(false);
+  }, [typing, hasTypedText]);
+
   return {
     ...values,
     suggested: initial.person,
-    hasTypedText: isEdited(values.fields, values.person),
+    hasTypedText,
     set: changed => setValues(last => ({ ...last, ...changed })),
     linkTo: person =>
       setValues(last => ({ ...last, person, fields: relink(last.fields, last.person, person) })),

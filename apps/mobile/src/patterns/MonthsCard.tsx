@@ -16,11 +16,13 @@ export function MonthsCard({ patterns: { months }, name }: CardProps): ReactElem
   const busiest = months.reduce((most, month) => (volume(month) > volume(most) ? month : most));
   const points = useMemo(
     () =>
-      months.map(month => {
+      months.map((month, index) => {
         const label = format.month(month.month);
-        return { label, title: label, values: month[measure] };
+        const title =
+          index === months.length - 1 ? t('patterns.months.lastMonth', { month: label }) : label;
+        return { label, title, values: month[measure] };
       }),
-    [months, measure, format]
+    [months, measure, format, t]
   );
 
   return (

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useWording } from '../i18n';
 import { useChooseFile } from '../importing';
-import { useIsOnline } from '../services';
+import { useIsOnline, useRuntime } from '../services';
 import { PreviewSheet } from './PreviewSheet';
 import type { Draft } from './useDraft';
 
@@ -17,6 +17,7 @@ interface DraftActionsProps {
 
 export function DraftActions({ draft, sendLabel, onImport }: DraftActionsProps): ReactElement {
   const { t } = useWording();
+  const { subscription } = useRuntime();
   const online = useIsOnline();
   const chooseFile = useChooseFile(onImport);
   const [previewing, setPreviewing] = useState(false);
@@ -32,13 +33,20 @@ export function DraftActions({ draft, sendLabel, onImport }: DraftActionsProps):
       <Button variant="secondary" icon={Eye} label={t('preview.open')} onPress={preview} />
       <Button
         label={online ? sendLabel : t('reading.needsInternet')}
-        disabled={!online || draft.needsPreview}
+        disabled={!online || draft.needsPreview || draft.needsProof}
         onPress={draft.send}
       />
       {draft.needsPreview && (
         <Text variant="small" centered>
           {t('consent.previewFirst')}
         </Text>
+      )}
+      {online && draft.needsProof && (
+        <Button
+          variant="ghost"
+          label={t('consent.needsProof')}
+          onPress={() => void subscription.refresh()}
+        />
       )}
       {previewing && (
         <PreviewSheet draft={draft} request={draft.request} onClose={() => setPreviewing(false)} />

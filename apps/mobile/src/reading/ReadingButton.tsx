@@ -5,6 +5,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement } from 'react';
 
+import { failureOf } from '../api';
 import { useQuota } from '../billing';
 import type { AnalysisView } from '../history';
 import { useWording, type Wording } from '../i18n';
@@ -35,13 +36,15 @@ function CompactConfirm({
   onImport,
   onOpenReading,
   onClose,
-}: ReadingButtonProps & { onClose: () => void }): ReactElement {
+}: ReadingButtonProps & { onClose: () => void }): ReactElement | null {
   const { t } = useWording();
   const onSent = (readingId: string): void => {
     onClose();
     onOpenReading(readingId);
   };
   const draft = useDraft(view, onSent, mode);
+  // Steps aside while the file is chosen again, and is back afterwards as it was.
+  if (!useIsFocused()) return null;
   return (
     <Dialog title={t('consent.confirmTitle')} onDismiss={onClose}>
       <ModeChooser draft={draft} />
@@ -69,8 +72,6 @@ export function ReadingButton(props: ReadingButtonProps): ReactElement {
   const quota = useQuota();
   const attempt = useLatestAttempt(view.analysis);
   const [confirming, setConfirming] = useState(false);
-  // The confirm steps aside while the file is chosen again, and is back afterwards.
-  const focused = useIsFocused();
   // Has the sample's messages ready by the time that they are asked for.
   useOpenChat(view.analysis);
 
@@ -83,6 +84,11 @@ export function ReadingButton(props: ReadingButtonProps): ReactElement {
 
   return (
     <>
+      {attempt?.error && failureOf(attempt.error).kind === 'busy' && (
+        <Text role="alert" variant="label" color="warning" centered>
+          {t('reading.didNotArrive')}
+        </Text>
+      )}
       {online ? (
         <Button icon={Sparkles} label={underWay ? t('reading.underWay') : label} onPress={press} />
       ) : (
@@ -91,7 +97,7 @@ export function ReadingButton(props: ReadingButtonProps): ReactElement {
       <Text variant="small" centered>
         {online ? describeQuota(quota, wording) : t('reading.statsWorkOffline')}
       </Text>
-      {confirming && focused && <CompactConfirm {...props} onClose={() => setConfirming(false)} />}
+      {confirming && <CompactConfirm {...props} onClose={() => setConfirming(false)} />}
     </>
   );
 }

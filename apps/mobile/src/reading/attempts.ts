@@ -4,12 +4,11 @@ import { ApiFailure, failureOf, type ReadingCall } from '../api';
 import { quotaKey } from '../billing';
 import { useRuntime } from '../services';
 import type { Analysis } from '../storage';
+import { attemptsOf } from './attemptCache';
 import { toReading } from './toReading';
 
 /** One try at a reading. Its idempotency key becomes the reading's ID. */
 export type Attempt = MutationState<void, Error, ReadingCall>;
-
-const attemptsOf = (analysis: Analysis): unknown[] => ['reading', analysis.id];
 
 /**
  * Sends a call unless one is under way for this analysis. The request and the saving belong to the
@@ -17,7 +16,7 @@ const attemptsOf = (analysis: Analysis): unknown[] => ['reading', analysis.id];
  */
 export function useSendReading(analysis: Analysis): (call: ReadingCall) => void {
   const { services, history, subscription, queryClient } = useRuntime();
-  const mutationKey = attemptsOf(analysis);
+  const mutationKey = attemptsOf(analysis.id);
 
   const { mutate } = useMutation({
     mutationKey,
@@ -53,5 +52,5 @@ export function useSendReading(analysis: Analysis): (call: ReadingCall) => void 
 }
 
 export function useLatestAttempt(analysis: Analysis): Attempt | undefined {
-  return useMutationState<Attempt>({ filters: { mutationKey: attemptsOf(analysis) } }).at(-1);
+  return useMutationState<Attempt>({ filters: { mutationKey: attemptsOf(analysis.id) } }).at(-1);
 }

@@ -8,7 +8,7 @@ import { useWording } from '../i18n';
 import { useOpenChat } from '../importing';
 import { useRuntime } from '../services';
 import { ownerOf } from '../storage';
-import { useSendReading } from './attempts';
+import { useLatestAttempt, useSendReading } from './attempts';
 import { afterPreview, needsPreview, type Previews } from './consent';
 import { namesToHide } from './namesToHide';
 
@@ -22,6 +22,8 @@ export interface Draft {
   messages: readonly MaskedMessage[];
   leftOut: readonly string[];
   needsPreview: boolean;
+  /** Without the store's proof, a subscriber would get a free reading that stays locked. */
+  needsProof: boolean;
   setMode: (mode: ReadingMode) => void;
   toggle: (message: MaskedMessage) => void;
   markPreviewed: () => void;
@@ -32,17 +34,19 @@ export interface Draft {
 export function useDraft(
   view: AnalysisView,
   onSent: (readingId: string) => void,
-  initialMode?: ReadingMode
+  suggestedMode?: ReadingMode
 ): Draft {
   const { analysis, person, name } = view;
   const { services, prefs, consent, history, subscription } = useRuntime();
   const { language } = useWording();
-  const [mode, setMode] = useState(initialMode ?? consent.getState().defaultMode);
+  const [mode, setMode] = useState(suggestedMode ?? consent.getState().defaultMode);
   const [previews, setPreviews] = useState<Previews>(consent.getState);
   const [leftOut, setLeftOut] = useState(view.leftOut);
   const sent = useRef(false);
+  const attempt = useLatestAttempt(analysis);
   const sendReading = useSendReading(analysis);
 
+  const { isPremium } = useStore(subscription.entitlement);
   const proof = useStore(subscription.proof);
   useEffect(() => void subscription.refresh(), [subscription]);
 
@@ -65,6 +69,7 @@ export function useDraft(
     messages,
     leftOut,
     needsPreview: needsPreview(previews, mode),
+    needsProof: isPremium && !proof,
     setMode,
 
     toggle({ key }) {
@@ -80,8 +85,15 @@ export function useDraft(
     send() {
       if (sent.current || !request || needsPreview(previews, mode)) return;
       sent.current = true;
-      consent.setState({ ...previews, agreedAt: services.now().toISOString(), defaultMode: mode });
-      const idempotencyKey = services.newId();
+      // A mode that the app suggested is for this once.
+      const defaultMode = mode === suggestedMode ? consent.getState().defaultMode : mode;
+      consent.setState({ ...previews, agreedAt: services.now().toISOString(), defaultMode });
+      // Asking again for what failed is a retry, in case only the reply was lost.
+      const failed = attempt?.status === 'error' ? attempt.variables : undefined;
+      const idempotencyKey =
+        failed && JSON.stringify(failed.request) === JSON.stringify(request)
+          ? failed.idempotencyKey
+          : services.newId();
       sendReading({ request, idempotencyKey, language, proof });
       onSent(idempotencyKey);
     },

@@ -68,7 +68,6 @@ export function PaywallScreen({ onClose }: PaywallScreenProps): ReactElement {
       <Text variant="title" role="heading">
         {t('paywall.title')}
       </Text>
-      <Text>{t('reading.unlocksNewOnes')}</Text>
       <TierTable />
       <PlanChooser offers={offers} selected={offer?.plan} onSelect={setChosen} />
     </Screen>

@@ -22,6 +22,9 @@ import type { Analysis, OwnerId, Reading } from '../storage';
 /** A string is a caption. */
 type Item = string | Reading | Analysis;
 
+const captioned = (caption: string, rows: readonly Item[]): Item[] =>
+  rows.length > 0 ? [caption, ...rows] : [];
+
 interface PersonScreenProps {
   ownerId: OwnerId;
   onOpenAnalysis: (analysisId: string) => void;
@@ -50,11 +53,9 @@ export function PersonScreen({
   const { person, analyses, readings } = owner.data;
   const name = ownerName(ownerId, person, wording);
   const hasReadings = readings.length > 0;
-  const items: Item[] = [
-    ...(hasReadings ? [t('person.readings')] : []),
-    ...readings,
-    t('person.exports'),
-    ...analyses,
+  const items = [
+    ...captioned(t('person.readings'), readings),
+    ...captioned(t('person.exports'), analyses),
   ];
   const graph = isPremium ? (
     <ScoreGraph owner={owner.data} />

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createSubscription, freeEntitlement, type Subscription } from '../billing/subscription';
 import { createImporter, type Importer } from '../importing/importer';
+import { forgetOrphanedAttempts } from '../reading/attemptCache';
 import { NO_CONSENT } from '../reading/consent';
 import {
   consentSchema,
@@ -60,8 +61,9 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     openSetting(records, 'entitlement', entitlementSchema, freeEntitlement(now())),
     openHistory({
       records,
-      async onChange() {
+      async onChange(): Promise<void> {
         await importer.forgetDeleted();
+        await forgetOrphanedAttempts(queryClient, history);
         await queryClient.invalidateQueries({ queryKey: [HISTORY_QUERIES] });
       },
     }),

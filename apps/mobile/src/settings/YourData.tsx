@@ -10,7 +10,7 @@ import { DeleteButton, showToast } from '../shell';
 
 export function YourData(): ReactElement {
   const { t, format } = useWording();
-  const { consent, history, queryClient } = useRuntime();
+  const { consent, history } = useRuntime();
   const { agreedAt, defaultMode } = useStore(consent);
 
   const resetConsent = (): void => {
@@ -18,8 +18,6 @@ export function YourData(): ReactElement {
     showToast('success', t('settings.consentWasReset'));
   };
   const afterDeleteAll = (): void => {
-    // Failed requests, kept for Retry, hold masked messages.
-    queryClient.getMutationCache().clear();
     consent.setState(NO_CONSENT);
     showToast('success', t('delete.allDone'));
   };

@@ -21,17 +21,17 @@ interface SheetProps {
   onClose: () => void;
 }
 
-// The library's own parts announce themselves in English; Done serves screen readers instead.
+// The library's own parts announce themselves in English, so each is worded or replaced here.
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const { t } = useWording();
   return (
-    <View aria-hidden style={props.style}>
-      <BottomSheetBackdrop
-        {...props}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        accessibilityRole="none"
-      />
-    </View>
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('common.close')}
+      accessibilityHint={t('common.close')}
+    />
   );
 }
 

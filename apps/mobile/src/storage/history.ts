@@ -13,7 +13,7 @@ export interface History extends HistoryReader {
   savePerson: (person: Person) => Promise<void>;
   saveLeftOut: (ownerId: OwnerId, messageKeys: readonly string[]) => Promise<void>;
   deleteReading: (id: string) => Promise<boolean>;
-  /** Its readings go too, and so does its Person if this was their only analysis. */
+  /** Its readings go too, and so does a Person who is left with nothing that the user set. */
   deleteAnalysis: (id: string) => Promise<boolean>;
   deleteOwner: (ownerId: OwnerId) => Promise<boolean>;
   deleteAll: () => Promise<boolean>;
@@ -30,8 +30,19 @@ const DELETE_ORDER = ['reading', 'analysis', 'leftOut', 'person'];
 const dependentsFirst = (a: Entry, b: Entry): number =>
   DELETE_ORDER.indexOf(a.kind) - DELETE_ORDER.indexOf(b.kind);
 
+/** Names to mask and messages left out must outlive an export, or its next import would send them. */
+function holdsChoices(person: Person | null, leftOut: readonly string[]): boolean {
+  if (!person) return false;
+  const { nickname, knownAs, hiddenNames } = person;
+  return (
+    [...leftOut, ...hiddenNames.self, ...hiddenNames.other].length > 0 ||
+    !knownAs.some(({ other }) => other === nickname)
+  );
+}
+
 export async function openHistory({ records, onChange }: HistoryOptions): Promise<History> {
   const catalog = createCatalog(await records.keys());
+  const reader = createHistoryReader(records, catalog);
   const inTurn = createQueue();
   const exists = (fields: EntryFilter): boolean => catalog.find(fields).length > 0;
 
@@ -43,24 +54,27 @@ export async function openHistory({ records, onChange }: HistoryOptions): Promis
       await onChange();
     });
 
-  const remove = (select: () => Entry[]): Promise<boolean> =>
+  const remove = (select: () => Entry[] | Promise<Entry[]>): Promise<boolean> =>
     inTurn(async () => {
-      const keys = select()
-        .sort(dependentsFirst)
-        .map(({ key }) => key);
+      const keys = (await select()).sort(dependentsFirst).map(({ key }) => key);
       const gone = await records.remove(keys);
       catalog.drop(gone);
       await onChange();
       return gone.length === keys.length;
     });
 
-  const withDependents = (analysis: Entry): Entry[] =>
-    catalog.find({ kind: 'analysis', ownerId: analysis.ownerId }).length === 1
-      ? catalog.find({ ownerId: analysis.ownerId })
-      : [analysis, ...catalog.find({ kind: 'reading', source: analysis.id })];
+  async function withDependents(id: string): Promise<Entry[]> {
+    const [analysis] = catalog.find({ kind: 'analysis', id });
+    if (!analysis) return [];
+    const { ownerId } = analysis;
+    const isOnly = catalog.find({ kind: 'analysis', ownerId }).length === 1;
+    return isOnly && !holdsChoices(await reader.person(ownerId), await reader.leftOut(ownerId))
+      ? catalog.find({ ownerId })
+      : [analysis, ...catalog.find({ kind: 'reading', source: id })];
+  }
 
   return {
-    ...createHistoryReader(records, catalog),
+    ...reader,
     saveAnalysis: (analysis, person) =>
       save({
         [keyOf.analysis(analysis)]: analysis,
@@ -72,8 +86,7 @@ export async function openHistory({ records, onChange }: HistoryOptions): Promis
     saveLeftOut: (ownerId, messageKeys) =>
       save({ [keyOf.leftOut(ownerId)]: messageKeys }, { ownerId }),
     deleteReading: id => remove(() => catalog.find({ kind: 'reading', id })),
-    deleteAnalysis: id =>
-      remove(() => catalog.find({ kind: 'analysis', id }).flatMap(withDependents)),
+    deleteAnalysis: id => remove(() => withDependents(id)),
     deleteOwner: ownerId => remove(() => catalog.find({ ownerId })),
     deleteAll: () => remove(() => catalog.find({})),
   };

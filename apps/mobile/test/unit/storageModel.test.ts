@@ -1,14 +1,18 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
+import { newPerson } from '../../src/importing/participants';
 import { launch } from './support/app';
-import { anAnalysis, aPerson, aReading, idsOf, minute } from './support/records';
+import { anAnalysis, aReading, idsOf, minute } from './support/records';
 
 /** Each acts on the history and on the model: two plain lists, newest first. */
 const STEPS = {
   async addAnalysis(history, model, pick, fresh) {
     const analysis = anAnalysis({ ...fresh, personId: `p${pick % 3}` });
-    await history.saveAnalysis(analysis, aPerson({ id: analysis.personId }));
+    await history.saveAnalysis(
+      analysis,
+      newPerson(analysis.personId, fresh.createdAt, { self: 'Sam', other: 'Maya' })
+    );
     model.analyses.unshift(analysis);
   },
   async addReading(history, { analyses, readings }, pick, fresh) {

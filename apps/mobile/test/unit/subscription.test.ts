@@ -62,3 +62,10 @@ it('keeps the plan and expiry from the server where the store gives neither', as
   await refresh();
   expect(entitlement.getState()).toEqual(PREMIUM);
 });
+
+it('keeps an answer when only the later ask fails', async () => {
+  const { billing, refresh, entitlement } = await subscribed(FREE);
+  billing.getEntitlement.mockResolvedValueOnce(PREMIUM).mockRejectedValueOnce(new Error('Busy'));
+  await Promise.all([refresh(), refresh()]);
+  expect(entitlement.getState().isPremium).toBe(true);
+});

@@ -56,7 +56,7 @@ export function HeatMap({
               key={`${row}:${column}`}
               {...box({ row, column })}
               color={value > 0 ? colors.accent : colors.bar}
-              opacity={FAINTEST + (1 - FAINTEST) * (value / most)}
+              opacity={FAINTEST + (1 - FAINTEST) * Math.sqrt(value / most)}
             />
           ))
         )}

@@ -18,7 +18,7 @@ export const history = {
     down_one: 'Down {{count}} point since {{date}}',
     unchanged: 'Unchanged since {{date}}',
     oneExport: 'A reading of a newer export will show what changed',
-    noReadingsBody: 'Open an export below and ask for an AI reading.',
+    noReadingsBody: 'Open an export and ask for an AI reading.',
     readings: 'Readings',
     exports: 'Exports',
     addExport: 'Add a newer export',

@@ -44,7 +44,7 @@ export const importing = {
     refusal: {
       unreadable: {
         title: 'Couldn’t read this file',
-        body: 'It may be damaged, password-protected or not fully downloaded. Save the export to this phone, then use Choose a file.',
+        body: 'It may be damaged, password-protected or not fully downloaded. Export it again, save it to this phone, then use Choose a file.',
       },
       fileTooLarge: {
         title: 'This file is too large',

@@ -21,6 +21,7 @@ export const patterns = {
   months: {
     title: 'Month by month',
     headline: '{{month}} was your busiest month',
+    lastMonth: '{{month}}, up to the last message',
     messages: 'Messages',
     medianReplySec: 'Reply time',
     starts: 'Starts',
@@ -81,8 +82,8 @@ export const patterns = {
   },
   calls: {
     title: 'Calls',
-    headline: 'You’ve called each other {{count, number}} times',
-    headline_one: 'There’s been one call',
+    headline: 'This export shows {{count, number}} calls',
+    headline_one: 'This export shows one call',
     none: 'This export shows no calls',
     startedBy: 'Who called',
     time: '{{total}} in all. The longest was {{longest}}',

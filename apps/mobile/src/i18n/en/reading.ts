@@ -19,6 +19,7 @@ export const reading = {
     messagesGone:
       'Messages are never saved on this phone. To send recent ones, choose the file again, or pick Stats only.',
     chooseAgain: 'Choose the file again',
+    needsProof: 'The store hasn’t confirmed Premium. Check again',
     previewFirst: 'Open the preview to continue',
     agree: 'Agree',
     confirmTitle: 'Send to Anthropic for a reading?',
@@ -46,6 +47,7 @@ export const reading = {
     get: 'Get AI reading',
     getFull: 'Get a new full reading',
     underWay: 'Reading on its way…',
+    didNotArrive: 'Your last reading didn’t arrive. Please try again.',
     needsInternet: 'Needs internet',
     statsWorkOffline: 'Statistics work offline. Readings don’t.',
     youChoose: 'You choose what is sent',

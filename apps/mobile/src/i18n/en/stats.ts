@@ -55,8 +55,8 @@ export const stats = {
   change: {
     lately: 'Lately',
     sinceLastExport: 'Since the last export',
-    periods: 'The {{count}} weeks up to {{before}} → the {{count}} weeks up to {{after}}',
-    periods_one: 'The week up to {{before}} → the week up to {{after}}',
+    periods: 'The {{count}} weeks up to {{after}}, against the {{count}} up to {{before}}',
+    periods_one: 'The week up to {{after}}, against the one up to {{before}}',
     tooShort: 'Too little time has passed to compare',
     allSame: 'About the same as before',
     allTooFew: 'Too few messages to tell',

@@ -18,7 +18,7 @@ export const history: Translated<typeof english> = {
     down: '{{date}}から{{count}}点ダウン',
     unchanged: '{{date}}から変化なし',
     oneExport: '新しいトーク履歴を診断すると変化がわかります',
-    noReadingsBody: '下のトーク履歴を開いて、AI診断を受けてみましょう。',
+    noReadingsBody: 'トーク履歴を開いて、AI診断を受けてみましょう。',
     readings: '診断',
     exports: 'トーク履歴',
     addExport: '新しいトーク履歴を追加',

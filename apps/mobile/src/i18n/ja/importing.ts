@@ -42,7 +42,7 @@ export const importing: Translated<typeof english> = {
     refusal: {
       unreadable: {
         title: 'ファイルを読み込めませんでした',
-        body: '破損、パスワード保護、またはダウンロードの途中かもしれません。スマホに保存してから「ファイルを選ぶ」を使ってください。',
+        body: '破損、パスワード保護、またはダウンロードの途中かもしれません。もう一度書き出してスマホに保存してから「ファイルを選ぶ」を使ってください。',
       },
       fileTooLarge: {
         title: 'ファイルが大きすぎます',

@@ -24,6 +24,7 @@ export const patterns: Translated<typeof english> = {
   months: {
     title: '月ごと',
     headline: 'いちばん話したのは{{month}}です',
+    lastMonth: '{{month}}（最後のメッセージまで）',
     messages: '件数',
     medianReplySec: '返信時間',
     starts: '会話の開始',
@@ -82,7 +83,7 @@ export const patterns: Translated<typeof english> = {
   },
   calls: {
     title: '通話',
-    headline: '電話をかけたのは{{count, number}}回です',
+    headline: 'このファイルの通話の記録は{{count, number}}件です',
     none: 'このファイルに通話の記録はありません',
     startedBy: 'かけた人',
     time: '合計{{total}}、最長{{longest}}',

@@ -22,6 +22,7 @@ export const reading: Translated<typeof english> = {
     messagesGone:
       'メッセージはスマホに保存していません。送るにはファイルをもう一度選ぶか、「統計のみ」を選んでください。',
     chooseAgain: 'ファイルをもう一度選ぶ',
+    needsProof: 'ストアでプレミアムを確認できません。再確認する',
     previewFirst: 'プレビューを開くと先に進めます',
     agree: '同意する',
     confirmTitle: 'Anthropicに送って診断しますか？',
@@ -49,6 +50,7 @@ export const reading: Translated<typeof english> = {
     get: 'AI診断を受ける',
     getFull: '新しくフル診断を受ける',
     underWay: '診断中…',
+    didNotArrive: '前回の診断を受け取れませんでした。もう一度お試しください。',
     needsInternet: 'インターネット接続が必要です',
     statsWorkOffline: '統計はオフラインでも見られます。',
     youChoose: '送る内容は自分で選べます',

@@ -18,7 +18,7 @@ export const history: Translated<typeof english> = {
     down: '{{date}}보다 {{count}}점 내렸어요',
     unchanged: '{{date}} 이후 그대로예요',
     oneExport: '새로 내보낸 대화를 분석하면 변화를 볼 수 있어요',
-    noReadingsBody: '아래에서 대화를 열고 AI 분석을 받아 보세요.',
+    noReadingsBody: '내보낸 대화를 열고 AI 분석을 받아 보세요.',
     readings: '분석',
     exports: '내보낸 대화',
     addExport: '새로 내보낸 대화 추가',

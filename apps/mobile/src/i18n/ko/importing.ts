@@ -44,7 +44,7 @@ export const importing: Translated<typeof english> = {
     refusal: {
       unreadable: {
         title: '파일을 읽지 못했어요',
-        body: '손상됐거나 암호가 걸렸거나 다운로드가 덜 됐을 수 있어요. 휴대폰에 저장한 뒤 ‘파일 선택’을 이용해 주세요.',
+        body: '손상됐거나 암호가 걸렸거나 다운로드가 덜 됐을 수 있어요. 다시 내보내 휴대폰에 저장한 뒤 ‘파일 선택’을 이용해 주세요.',
       },
       fileTooLarge: {
         title: '파일이 너무 커요',

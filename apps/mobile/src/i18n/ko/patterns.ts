@@ -24,6 +24,7 @@ export const patterns: Translated<typeof english> = {
   months: {
     title: '월별',
     headline: '{{month}}에 가장 많이 대화했어요',
+    lastMonth: '{{month}}(마지막 메시지까지)',
     messages: '메시지',
     medianReplySec: '답장 시간',
     starts: '선톡',
@@ -82,7 +83,7 @@ export const patterns: Translated<typeof english> = {
   },
   calls: {
     title: '통화',
-    headline: '전화를 {{count, number}}번 걸었어요',
+    headline: '이 파일에는 통화 기록이 {{count, number}}건 있어요',
     none: '이 파일에는 통화 기록이 없어요',
     startedBy: '전화 건 사람',
     time: '총 {{total}}, 최장 {{longest}}',

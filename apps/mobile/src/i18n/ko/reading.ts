@@ -22,6 +22,7 @@ export const reading: Translated<typeof english> = {
     messagesGone:
       '메시지는 휴대폰에 저장하지 않아요. 최근 메시지를 보내려면 파일을 다시 선택하고, 아니면 ‘통계만’을 골라 주세요.',
     chooseAgain: '파일 다시 선택',
+    needsProof: '스토어에서 프리미엄을 확인하지 못했어요. 다시 확인',
     previewFirst: '미리보기를 열면 계속할 수 있어요',
     agree: '동의',
     confirmTitle: 'Anthropic에 보내 분석할까요?',
@@ -49,6 +50,7 @@ export const reading: Translated<typeof english> = {
     get: 'AI 분석 받기',
     getFull: '전체 분석 새로 받기',
     underWay: '분석 중…',
+    didNotArrive: '지난 분석을 받지 못했어요. 다시 시도해 주세요.',
     needsInternet: '인터넷 연결 필요',
     statsWorkOffline: '통계는 오프라인에서도 볼 수 있어요.',
     youChoose: '보낼 내용은 직접 골라요',
