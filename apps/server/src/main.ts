@@ -21,7 +21,7 @@ async function main(): Promise<void> {
   const server = await startServer({
     settings: core,
     model: createAnthropicModel(anthropic),
-    store: createAppStores({ apple, google }),
+    store: await createAppStores({ apple, google }),
     log,
   });
   // Node would print the whole error, and from here on one may hold a message.

@@ -76,5 +76,6 @@ it('reads what both real stores are built from', async () => {
 
   expect(settings.apple).toMatchObject({ appAppleId: 1234, signingKey: privateKey });
   expect(settings.google).toEqual({ email: 'server@example.com', key: privateKey });
-  expect(await createAppStores(settings).verify('eyJ.un.signed', AbortSignal.abort())).toBeNull();
+  const store = await createAppStores(settings);
+  expect(await store.verify('eyJ.un.signed', AbortSignal.abort())).toBeNull();
 });

@@ -2,4 +2,4 @@
 export { errorAnswer, messageAnswer, MODEL_OUTPUT, readingAnswer } from './anthropicAnswers';
 export { startLoopbackApi } from './loopbackApi';
 export { readingRequest, STATS } from './readingRequests';
-export { PRODUCTION_ENTRY, spawnServer } from './serverProcess';
+export { spawnProductionServer, spawnServer } from './serverProcess';

@@ -1,11 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { devNull } from 'node:os';
+import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import type { Environment } from '../../../apps/server/src';
 
-export const PRODUCTION_ENTRY = new URL('../../../apps/server/src/main.ts', import.meta.url);
+const ROOT = new URL('../../../', import.meta.url);
 
 export interface ServerProcess {
   url: string;
@@ -17,12 +19,19 @@ export interface ServerProcess {
 }
 
 /**
- * Runs an entry as `npm start` does, and waits for it to log its port. It gets `env` and nothing
- * from the shell or a `.env` file, so a developer's real keys never reach it.
+ * Runs a server and waits for it to log its port. It gets `env` and nothing from the shell or a
+ * `.env` file, so a developer's real keys never reach it.
  */
-export async function spawnServer(entry: URL, env: Environment): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', fileURLToPath(entry)], {
-    env: { DOTENV_PATH: devNull, WARMREAD_API_HOST: '127.0.0.1', WARMREAD_API_PORT: '0', ...env },
+async function launch(command: string, args: string[], env: Environment): Promise<ServerProcess> {
+  const child = spawn(command, args, {
+    cwd: ROOT,
+    env: {
+      PATH: dirname(process.execPath),
+      DOTENV_PATH: devNull,
+      WARMREAD_API_HOST: '127.0.0.1',
+      WARMREAD_API_PORT: '0',
+      ...env,
+    },
   });
   const exitCode = once(child, 'close').then(() => child.exitCode);
   let output = '';
@@ -49,4 +58,15 @@ export async function spawnServer(entry: URL, env: Environment): Promise<ServerP
       return exitCode;
     },
   };
+}
+
+/** Runs the very script of `npm start`, which ends by becoming the server's process. */
+export function spawnProductionServer(env: Environment): Promise<ServerProcess> {
+  const manifest = readFileSync(new URL('package.json', ROOT), 'utf8');
+  const { scripts } = JSON.parse(manifest) as { scripts: { start: string } };
+  return launch('/bin/sh', ['-c', scripts.start], env);
+}
+
+export function spawnServer(entry: URL, env: Environment): Promise<ServerProcess> {
+  return launch(process.execPath, ['--import', 'tsx', fileURLToPath(entry)], env);
 }

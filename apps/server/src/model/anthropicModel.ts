@@ -35,6 +35,16 @@ function toDraft({ stop_reason, content }: Anthropic.Message): Draft {
   return parseDraft(content.find(block => block.type === 'text')?.text ?? '');
 }
 
+/** The SDK keeps its parameters until the answer comes. A getter leaves no copy of the chat there. */
+function userTurn(brief: Brief): Anthropic.MessageParam {
+  return {
+    role: 'user',
+    get content() {
+      return describeChat(brief);
+    },
+  };
+}
+
 export function createAnthropicModel({ apiKey, baseURL, model }: AnthropicSettings): Model {
   // The one variable that the SDK reads whatever it is given. It could replace our key.
   delete process.env.ANTHROPIC_CUSTOM_HEADERS;
@@ -57,7 +67,7 @@ export function createAnthropicModel({ apiKey, baseURL, model }: AnthropicSettin
         model,
         max_tokens: MAX_TOKENS,
         system: SYSTEM_PROMPT,
-        messages: [{ role: 'user', content: describeChat(brief) }],
+        messages: [userTurn(brief)],
         // The consent screen promises the US.
         inference_geo: 'us',
         output_config: { effort: 'low', format: OUTPUT_FORMAT },

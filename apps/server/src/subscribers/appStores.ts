@@ -1,6 +1,4 @@
-import type { Settings } from '../settings';
-import { createAppleStore } from './appleStore';
-import { createGoogleStore, serviceAccountCredentials } from './googleStore';
+import type { AppleSettings, GoogleSettings, Settings } from '../settings';
 import type { Store } from './store';
 
 /** Apple's proof is a JWS: three parts, the first a JSON object. Google's token is opaque. */
@@ -16,10 +14,24 @@ export function combineStores({ apple, google }: { apple?: Store; google?: Store
   };
 }
 
-export function createAppStores({ apple, google }: Pick<Settings, 'apple' | 'google'>): Store {
-  const credentials = google && serviceAccountCredentials(google);
+async function loadAppleStore(settings: AppleSettings): Promise<Store> {
+  const { createAppleStore } = await import('./appleStore');
+  return createAppleStore(settings);
+}
+
+async function loadGoogleStore(settings: GoogleSettings): Promise<Store> {
+  const { createGoogleStore, serviceAccountCredentials } = await import('./googleStore');
+  const credentials = serviceAccountCredentials(settings);
+  return createGoogleStore({ credentials, now: () => new Date() });
+}
+
+/** The stores' SDKs are large, so each is loaded only if its store is set up. */
+export async function createAppStores({
+  apple,
+  google,
+}: Pick<Settings, 'apple' | 'google'>): Promise<Store> {
   return combineStores({
-    apple: apple && createAppleStore(apple),
-    google: credentials && createGoogleStore({ credentials, now: () => new Date() }),
+    apple: apple && (await loadAppleStore(apple)),
+    google: google && (await loadGoogleStore(google)),
   });
 }

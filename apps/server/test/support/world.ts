@@ -3,9 +3,8 @@ import { afterAll, afterEach, beforeAll, beforeEach, expect } from 'vitest';
 
 import { createScratchDatabase, createStandInStore } from '../../../../dev/server';
 import {
-  PRODUCTION_ENTRY,
   readingAnswer,
-  spawnServer,
+  spawnProductionServer,
   startLoopbackApi,
 } from '../../../../dev/server/harness';
 import { connect, createAnthropicModel, createLog, migrate, startServer } from '../../src';
@@ -60,7 +59,7 @@ export function useWorld() {
 
     /** The production entry in a process of its own, on the real clock. */
     async spawn(env = {}) {
-      const server = await spawnServer(PRODUCTION_ENTRY, world.env(env));
+      const server = await spawnProductionServer(world.env(env));
       world.onCleanUp(() => server.stop('SIGKILL'));
       return server;
     },
