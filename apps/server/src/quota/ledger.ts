@@ -142,3 +142,18 @@ export function countedUsage(database: Database, subject: string, at: Date): Pro
     sql<Usage>`select ${columns} from model_calls where subject = ${subject}`
   );
 }
+
+/** When the first slot that only reservations hold, of those from `fromDay` on, falls free. */
+export async function firstLapse(
+  database: Database,
+  { subject, fromDay }: { subject: string; fromDay: string },
+  at: Date
+): Promise<Date | undefined> {
+  const { rows } = await sql<{ heldSince: Date }>`
+    select max(started_at) as "heldSince" from model_calls
+    where subject = ${subject} and day >= ${fromDay} and state <> 'released'
+    group by slot
+    having bool_and(state = 'reserved') and max(started_at) > ${before(at, RESERVATION_MS)}
+    order by 1 limit 1`.execute(database);
+  return rows[0] && new Date(rows[0].heldSince.getTime() + RESERVATION_MS);
+}

@@ -1,4 +1,4 @@
-import { type QuotaStatus, READING_LIMITS } from '@warmread/contracts';
+import { type QuotaStatus, READING_LIMITS, readingsLeft } from '@warmread/contracts';
 
 import type { Database } from '../database';
 import { Fault, QuotaReached, Refusal } from '../errors';
@@ -26,16 +26,23 @@ interface QuotasOptions {
   now: () => Date;
 }
 
-function toStatus(caller: Caller, { dayUsed, monthUsed }: ledger.Usage, at: Date): QuotaStatus {
+/** The day or, once that much use spends it, the month. */
+function limitingPeriod({ tier }: Caller, { monthUsed }: ledger.Usage, at: Date) {
+  const { today, nextDay, firstOfMonth, nextMonth } = periodsAt(at);
+  return monthUsed >= (READING_LIMITS[tier].month ?? Infinity)
+    ? { fromDay: firstOfMonth, endsAt: nextMonth }
+    : { fromDay: today, endsAt: nextDay };
+}
+
+function toStatus(caller: Caller, usage: ledger.Usage, at: Date): QuotaStatus {
+  const { dayUsed, monthUsed } = usage;
   const limits = READING_LIMITS[caller.tier];
-  const { nextDay, nextMonth } = periodsAt(at);
-  const monthIsSpent = limits.month !== null && monthUsed >= limits.month;
   return {
     dayUsed,
     dayLimit: limits.day,
     monthUsed,
     monthLimit: limits.month,
-    resetsAt: (monthIsSpent ? nextMonth : nextDay).toISOString(),
+    resetsAt: limitingPeriod(caller, usage, at).endsAt.toISOString(),
     tier: caller.tier,
     plan: caller.plan,
     expiresAt: caller.expiresAt?.toISOString() ?? null,
@@ -43,9 +50,23 @@ function toStatus(caller: Caller, { dayUsed, monthUsed }: ledger.Usage, at: Date
 }
 
 export function createQuotas({ database, ceilings, now }: QuotasOptions): Quotas {
-  async function status(caller: Caller): Promise<QuotaStatus> {
-    const at = now();
+  async function statusAt(caller: Caller, at: Date): Promise<QuotaStatus> {
     return toStatus(caller, await ledger.countedUsage(database, caller.subject, at), at);
+  }
+
+  /**
+   * `held` includes reservations, which refuse a request but aren't readings yet and may never be.
+   * While it is they that fill the quota, the time to come back is when the first of them lapses.
+   */
+  async function refusal(caller: Caller, held: ledger.Usage, at: Date): Promise<QuotaReached> {
+    const { subject } = caller;
+    const { fromDay, endsAt } = limitingPeriod(caller, held, at);
+    // Asked before the count, so that a reservation counted in between isn't missed by both.
+    const lapsesAt = (await ledger.firstLapse(database, { subject, fromDay }, at)) ?? at;
+    const quota = await statusAt(caller, at);
+    if (readingsLeft(quota) === 0) return new QuotaReached(quota);
+    const resetsAt = lapsesAt < endsAt ? lapsesAt : endsAt;
+    return new QuotaReached({ ...quota, resetsAt: resetsAt.toISOString() });
   }
 
   async function commit(caller: Caller, call: ledger.Call): Promise<QuotaStatus> {
@@ -65,7 +86,7 @@ export function createQuotas({ database, ceilings, now }: QuotasOptions): Quotas
     const at = now();
     const attempt = await ledger.tryReserve(database, { subject, fingerprint, limits }, at);
 
-    if (attempt.verdict === 'quotaReached') throw new QuotaReached(toStatus(caller, attempt, at));
+    if (attempt.verdict === 'quotaReached') throw await refusal(caller, attempt, at);
     if (attempt.verdict === 'atCapacity') throw new Refusal('atCapacity', periodsAt(at).nextDay);
     // A lost race means that another of this caller's requests won, so the ceiling bounds this.
     if (attempt.number === null) return reserve(caller, fingerprint);
@@ -74,5 +95,5 @@ export function createQuotas({ database, ceilings, now }: QuotasOptions): Quotas
     return { commit: () => commit(caller, call), release: () => ledger.release(database, call) };
   }
 
-  return { status, reserve };
+  return { status: caller => statusAt(caller, now()), reserve };
 }
