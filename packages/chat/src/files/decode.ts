@@ -28,14 +28,36 @@ export function streamBase64(base64: string): ByteStream {
     );
 }
 
-export async function readBytes(base64: string, progress: Progress): Promise<Uint8Array> {
-  const bytes = new Uint8Array(Math.ceil(base64.length / 4) * 3);
-  let length = 0;
-  await streamBase64(base64)(piece => {
-    bytes.set(piece, length);
-    length += piece.length;
-  }, progress);
-  return bytes.subarray(0, length);
+/** A file's bytes from one position up to another. */
+export interface ByteRange {
+  from: number;
+  to: number;
+}
+
+export function byteLengthOf(base64: string): number {
+  const padding = base64.slice(-2).split('=').length - 1;
+  return Math.floor(((base64.length - padding) * 3) / 4);
+}
+
+/** Decodes only the given ranges, and joins them. */
+export async function readBytes(
+  base64: string,
+  ranges: readonly ByteRange[],
+  progress: Progress
+): Promise<Uint8Array> {
+  const bytes = new Uint8Array(ranges.reduce((size, { from, to }) => size + to - from, 0));
+  let filled = 0;
+  for (const range of ranges) {
+    for (let from = range.from; from < range.to; from += BASE64_PIECE) {
+      const to = Math.min(range.to, from + BASE64_PIECE);
+      // Four characters spell three bytes, so a range may start and end inside such a group.
+      const groups = decodeBase64(base64.slice(Math.floor(from / 3) * 4, Math.ceil(to / 3) * 4));
+      bytes.set(groups.subarray(from % 3, (from % 3) + to - from), filled);
+      filled += to - from;
+      await progress.reach(filled / bytes.length);
+    }
+  }
+  return bytes;
 }
 
 const LONE_CR = /\r(?!\n)/g;

@@ -3,8 +3,9 @@ import { MAX_FILE_BYTES } from '@warmread/contracts';
 import type { ExportFile } from '../exportFile';
 import type { Progress } from '../progress';
 import { Refusal } from '../refusal';
-import { readBytes, streamBase64 } from './decode';
+import { streamBase64 } from './decode';
 import { likeliestFirst, mayBeExport } from './fileNames';
+import { trimZip } from './trimZip';
 import { listTextEntries, type Entry } from './zip';
 
 /** A zip's first bytes in base64: `PK\x03`, or `PK\x05` when it has no entries. */
@@ -40,7 +41,7 @@ export async function openFile(file: ExportFile, progress: Progress): Promise<Op
   if (!ZIP_START.test(base64.slice(0, 4))) {
     return { entries: [{ name, stream: streamBase64(base64) }], progress };
   }
-  const bytes = await readBytes(base64, progress.part(0, LISTING_SHARE));
+  const bytes = await trimZip(base64, progress.part(0, LISTING_SHARE));
   return {
     entries: likeliestFirst(await listTextEntries(bytes)),
     progress: progress.part(LISTING_SHARE, 1),
