@@ -1,5 +1,5 @@
 import type { Messages, Sender } from '../chat';
-import { MAX_REPLY_GAP, START_SILENCE } from '../stats/rules';
+import { findTurns } from '../stats/turns';
 import type { BySender, Selection, Stretch } from './selection';
 
 /** What happened on a day that has messages. A reply or a start belongs to the day it was sent. */
@@ -11,20 +11,13 @@ export interface ActiveDay {
   replies: BySender<number[]>;
 }
 
-function addStretch({ instant, sender }: Messages, { from, to }: Stretch, day: ActiveDay): void {
-  const { messages, starts, replies } = day;
-  let previousSender = sender[from - 1];
-  let previousInstant = instant[from - 1] ?? -Infinity;
-  for (let index = from; index < to; index++) {
-    const who = sender[index] as Sender;
-    const at = instant[index]!;
-    const gap = at - previousInstant;
-    messages[who]++;
-    if (gap >= START_SILENCE) starts[who]++;
-    if (who !== previousSender && gap >= 0 && gap <= MAX_REPLY_GAP) replies[who].push(gap);
-    previousSender = who;
-    previousInstant = at;
-  }
+function addStretch(messages: Messages, { from, to }: Stretch, day: ActiveDay): void {
+  const { sender } = messages;
+  for (let index = from; index < to; index++) day.messages[sender[index] as Sender]++;
+  findTurns(messages, from, to, {
+    onStart: who => day.starts[who]++,
+    onReply: (who, gap) => day.replies[who].push(gap),
+  });
 }
 
 /** The selection's days in calendar order, which several statistics share. */

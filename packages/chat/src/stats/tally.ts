@@ -5,7 +5,8 @@ import { inBatches, type Progress } from '../progress';
 import { DAY, HOUR, WEEK } from '../time/units';
 import { wallToIsoDate, weekStartOf } from '../time/wallTime';
 import { medianOfCounts } from './median';
-import { MAX_REPLY_GAP, START_SILENCE } from './rules';
+import { MAX_REPLY_GAP } from './rules';
+import { findTurns, type TurnListener } from './turns';
 
 const zeros = (length: number) => new Array<number>(length).fill(0);
 
@@ -43,7 +44,7 @@ function sumUp(counter: ReturnType<typeof createCounter>): SideTally {
   };
 }
 
-/** Counts all that the six statistics need in one pass, before it is known who the user is. */
+/** Counts all that the six statistics need, before it is known who the user is. */
 export async function tallyMessages(
   messages: Messages,
   span: { earliest: number; latest: number },
@@ -54,26 +55,21 @@ export async function tallyMessages(
   const weeks = (lastWeek - firstWeek) / WEEK + 1;
   const counters = [createCounter(weeks), createCounter(weeks)] as const;
   const hours = new Uint32Array(24);
+  const turnCounter: TurnListener = {
+    onStart: who => counters[who].starts++,
+    onReply: (who, gap) => {
+      const side = counters[who];
+      side.replies++;
+      side.repliesByGap[gap]!++;
+    },
+  };
 
   await inBatches(messages.count, progress, (from, to) => {
-    const { wall, instant, sender, kind, flags } = messages;
-    let previousSender = sender[from - 1];
-    let previousInstant = instant[from - 1] ?? -Infinity;
+    findTurns(messages, from, to, turnCounter);
+    const { wall, sender, kind, flags } = messages;
     for (let index = from; index < to; index++) {
-      const who = sender[index]!;
-      const side = counters[who]!;
+      const side = counters[sender[index]!]!;
       side.byTraits[kind[index]! * FLAG_VALUES + flags[index]!]!++;
-
-      const now = instant[index]!;
-      const gap = now - previousInstant;
-      if (gap >= START_SILENCE) side.starts++;
-      if (who !== previousSender && gap >= 0 && gap <= MAX_REPLY_GAP) {
-        side.replies++;
-        side.repliesByGap[gap]!++;
-      }
-      previousSender = who;
-      previousInstant = now;
-
       const at = wall[index]!;
       hours[((at / HOUR) | 0) - ((at / DAY) | 0) * 24]!++;
       if (at >= firstWeek) side.weekly[((at - firstWeek) / WEEK) | 0]!++;
