@@ -6,8 +6,8 @@ import pg from 'pg';
 import { StartupError } from '../errors';
 import type { Database, Tables } from './tables';
 
-/** For a new connection, or for a turn on one of the pool's. */
-const CONNECTION_WAIT_MS = 5_000;
+/** For a new connection, or for a turn on one of the pool's, which a burst makes slow to come. */
+const CONNECTION_WAIT_MS = 10_000;
 
 interface ConnectOptions {
   url: string;
