@@ -58,7 +58,7 @@ export async function describeTexts(
     searches.forEach(({ flag, find, confirm }) =>
       search(find, (index, at) => {
         if (confirm && !confirm(at, index)) return false;
-        if (kind[index] === KIND.text || flag === FLAG.emoji) flags[index]! |= flag;
+        if (flag === FLAG.emoji || kind[index] === KIND.text) flags[index]! |= flag;
         return true;
       })
     );

@@ -14,6 +14,8 @@ export function cleanName(written: string): string {
 /** A name as written, with the separator that follows it. */
 interface Label {
   text: string;
+  /** Its first character, which usually tells the two people apart without a call. */
+  initial: string;
   name: number;
 }
 
@@ -39,13 +41,13 @@ export function createNameReader(
     if (!name) return undefined;
     if (!indexes.has(name)) indexes.set(name, names.push(name) - 1);
     older = newer;
-    newer = { text: written + separator, name: indexes.get(name)! };
+    newer = { text: written + separator, initial: written[0]!, name: indexes.get(name)! };
     return newer;
   }
 
   return (at, lineEnd) => {
     let label: Label | undefined;
-    if (newer && hasAt(newer.text, at)) label = newer;
+    if (newer && text[at] === newer.initial && hasAt(newer.text, at)) label = newer;
     else if (older && hasAt(older.text, at)) label = older;
     else label = findLabel(at, lineEnd);
     if (!label) return false;

@@ -6,6 +6,9 @@ export type Finder = (text: string, from: number) => number;
 /** Gets a record and a place in the whole text. True passes over the rest of that record. */
 type Visitor = (index: number, at: number) => boolean;
 
+/** Records passed at once on the way to a distant find. */
+const LEAP = 8;
+
 export function finderOf(phrase: string): Finder {
   return (text, from) => text.indexOf(phrase, from);
 }
@@ -28,10 +31,12 @@ export function createSearcher(
     let found = find(stretch, 0);
     while (found !== -1) {
       const at = offset + found;
+      while (index + LEAP < to && end[index + LEAP]! <= at) index += LEAP;
       while (end[index]! <= at) if (++index === to) return;
-      let next = start[index]!;
-      if (at >= next) next = visit(index, at) ? end[index]! : at + 1;
-      found = find(stretch, next - offset);
+      const isSettled = at >= start[index]! && visit(index, at);
+      if (isSettled && ++index === to) return;
+      const bodyStart = start[index]!;
+      found = find(stretch, (at < bodyStart ? bodyStart : at + 1) - offset);
     }
   };
 }

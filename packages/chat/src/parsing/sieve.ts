@@ -68,6 +68,7 @@ export function createSieve(
   return (from, to, onCatch) => {
     const { text, start: starts, end: ends, form } = records;
     const { byShape, byFirst, byLast, multiLine } = clues;
+    const codeAt = text.charCodeAt.bind(text);
     const space = 0x20;
     const held = new Int32Array(to - from);
     const search = createSearcher(records, from, to);
@@ -81,10 +82,10 @@ export function createSieve(
     for (let index = from; index < to; index++) {
       let start = starts[index]!;
       let end = ends[index]!;
-      let first = text.charCodeAt(start);
-      let last = text.charCodeAt(end - 1);
-      while (last <= space && end > start) last = text.charCodeAt((ends[index] = --end) - 1);
-      while (first <= space && start < end) first = text.charCodeAt((starts[index] = ++start));
+      let first = codeAt(start);
+      let last = codeAt(end - 1);
+      while (last <= space && end > start) last = codeAt((ends[index] = --end) - 1);
+      while (first <= space && start < end) first = codeAt((starts[index] = ++start));
       if (start === end) first = last = 0;
 
       let bits = byShape[shapeOf(end - start, first, last)]! | held[index - from]!;

@@ -7,7 +7,7 @@ const LINK = /:\/\/|www\.|\w\.[a-z]{2,24}\//i;
 
 /** Whether the `?` at a position asks something, rather than starting a link's query. */
 export function isQuestionMarkAt(text: string, at: number, messageStart: number): boolean {
-  const next = text.charAt(at + 1);
+  const next = text[at + 1] ?? '';
   if (next <= ' ' || !STARTS_QUERY.test(next)) return true;
   const before = text.slice(Math.max(messageStart, at - LONGEST_PATH), at);
   const wordStart = Math.max(before.lastIndexOf(' '), before.lastIndexOf('\n')) + 1;

@@ -1,33 +1,13 @@
-import { toAsciiDigits } from './digits';
-import { HOUR, MINUTE } from './units';
+import { HOUR } from './units';
 
-/** Hours and minutes as written, such as `9:41` or `21 h 41`. */
-export interface Clock {
-  /** In characters. */
-  width: number;
-  /** In seconds, on a 24-hour clock. Some phones write a day's first hour as 24. */
-  of24: number;
-  /** In seconds, on a 12-hour clock. */
-  of12: number;
-}
-
-const CLOCK = /^([01]?\d|2[0-4])(?:[:.]|\sh\s)([0-5]\d)/;
-
-/** Reads the hours and minutes that a text starts with. */
-export function parseClock(text: string): Clock | null {
-  const match = CLOCK.exec(text) ?? CLOCK.exec(toAsciiDigits(text));
-  if (!match) return null;
-  const hour = Number(match[1]);
-  const minutes = Number(match[2]) * MINUTE;
-  return {
-    width: match[0].length,
-    of24: (hour % 24) * HOUR + minutes,
-    of12: (hour % 12) * HOUR + minutes,
-  };
-}
-
-/** Reads `:35` or `.35`. */
-export function parseSeconds(text: string): number | null {
-  const digits = /^[:.]([0-5]\d)$/.exec(toAsciiDigits(text))?.[1];
-  return digits === undefined ? null : Number(digits);
+/**
+ * Seconds from midnight to an hour as written; NaN if no clock shows it. `periodStart` is the first
+ * hour of a day period such as PM, or null on a 24-hour clock, where some phones write 0 as 24.
+ */
+export function startOfHour(written: number, periodStart: number | null): number {
+  if (written < 0 || written > 24) return NaN;
+  if (periodStart === null) return (written % 24) * HOUR;
+  const hour = written % 12;
+  const isSecondHalf = hour < periodStart && hour + 12 >= periodStart;
+  return (isSecondHalf ? hour + 12 : hour) * HOUR;
 }
