@@ -56,8 +56,7 @@ test('dates and numbers follow the device, and a reading follows the chosen lang
   await app.see(/18\. Juni 2026/);
   expect(await app.card('Messages')).toMatch(/1\.\d{3}/);
   await app.firstReading();
-  await app.restart();
-  await app.tap('Settings');
+  for (const button of ['Back', 'Back', 'Settings']) await app.tap(button);
   await app.pick('한국어');
   for (const button of ['뒤로', /Priyanka/, 'AI 분석 받기', '보내기']) await app.tap(button);
   await app.see('관심도');

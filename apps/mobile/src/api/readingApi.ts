@@ -3,6 +3,7 @@ import {
   HEADERS,
   quotaStatusSchema,
   readingReplySchema,
+  readingsLeft,
   REQUEST_TIMEOUT_MS,
   type QuotaStatus,
   type ReadingReply,
@@ -37,7 +38,12 @@ interface ReadingApiOptions {
 function classify(error: unknown): Failure {
   const response = axios.isAxiosError<unknown>(error) ? error.response : undefined;
   const quota = quotaStatusSchema.safeParse(response?.data).data;
-  if (response?.status === 429 && quota) return { kind: 'quota', quota };
+  if (response?.status === 429 && quota) {
+    // With readings left, the quota is only held by requests that are still under way.
+    return readingsLeft(quota) > 0
+      ? { kind: 'busy', retryAt: quota.resetsAt }
+      : { kind: 'quota', quota };
+  }
   const body = apiErrorSchema.safeParse(response?.data).data;
   return body?.error === 'declined'
     ? { kind: 'declined' }

@@ -10,6 +10,7 @@ export async function analyze(
   record: Pick<Analysis, 'id' | 'personId' | 'createdAt'>,
   pause: () => Promise<void>
 ): Promise<Analysis> {
+  await pause();
   const names = namesOf(chat, self);
   return {
     ...record,

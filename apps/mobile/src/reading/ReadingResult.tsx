@@ -19,7 +19,13 @@ export function ReadingResult({ reading, name, onUnlock }: ReadingResultProps): 
   const locked = reading.tierAtCreation === 'free';
   const lockedReasons = [2, 3].map(number => (
     <Step key={number} number={number}>
-      <BlurredLines lines={2} />
+      <Touchable
+        aria-label={t('reading.lockedReason')}
+        disabled={!onUnlock}
+        onPress={() => onUnlock?.()}
+      >
+        <BlurredLines lines={2} />
+      </Touchable>
     </Step>
   ));
 
@@ -45,15 +51,7 @@ export function ReadingResult({ reading, name, onUnlock }: ReadingResultProps): 
             <Text>{withNickname(reason, name)}</Text>
           </Step>
         ))}
-        {locked && (
-          <Touchable
-            aria-label={t('reading.lockedReasons')}
-            disabled={!onUnlock}
-            onPress={() => onUnlock?.()}
-          >
-            {lockedReasons}
-          </Touchable>
-        )}
+        {locked && lockedReasons}
       </Panel>
       {locked ? <LockedAdvice onUnlock={onUnlock} /> : <Advice reading={reading} name={name} />}
     </>

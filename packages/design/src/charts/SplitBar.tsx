@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Text, Wrap } from '../primitives';
 import { useColors } from '../theme';
 import { radius, space } from '../tokens';
-import { Axis } from './Axis';
 import { speakBars, type Bar } from './Bars';
 
 interface SplitBarProps {
@@ -25,12 +25,18 @@ export function SplitBar({ parts }: SplitBarProps): ReactElement {
             />
           ))}
       </View>
-      <Axis labels={parts.map(({ label, text }) => `${label} · ${text}`)} />
+      <Wrap justify="space-between">
+        {parts.map(({ label, text, color }) => (
+          <Text key={color} variant="label" color={color}>
+            {label} · {text}
+          </Text>
+        ))}
+      </Wrap>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  whole: { flexDirection: 'row', gap: space.xs },
+  whole: { flexDirection: 'row', gap: space.xs, marginBottom: space.sm },
   part: { height: 14, minWidth: space.xs, borderRadius: radius.pill },
 });

@@ -30,12 +30,14 @@ export function Text({
     <NativeText
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={2}
-      style={[typography[variant], { color: ink }, centered && styles.centered, style]}
+      style={[styles.text, typography[variant], { color: ink }, centered && styles.centered, style]}
       {...rest}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // In a browser, a long word would otherwise widen its row rather than break, as it does on a phone.
+  text: { minWidth: 0 },
   centered: { textAlign: 'center' },
 });

@@ -77,7 +77,7 @@ export const reading = {
     copy: 'Copy',
     copied: 'Copied',
     copyFailed: 'Couldn’t copy. Press and hold the message to select it.',
-    lockedReasons: 'Two more reasons, locked',
+    lockedReason: 'A locked reason',
     unlock: 'Unlock with Premium',
     unlocksNewOnes: 'Premium unlocks new readings. Past free ones stay locked.',
     staysLocked: 'This reading was a free one, so it stays locked. A new one shows everything.',

@@ -80,7 +80,7 @@ export const reading: Translated<typeof english> = {
     copy: 'コピー',
     copied: 'コピーしました',
     copyFailed: 'コピーできませんでした。メッセージを長押しして選択してください。',
-    lockedReasons: '残り2つの理由はロック中',
+    lockedReason: 'ロック中の理由',
     unlock: 'プレミアムで解除',
     unlocksNewOnes:
       'プレミアムは新しい診断から適用されます。過去の無料診断はロックされたままです。',

@@ -80,7 +80,7 @@ export const reading: Translated<typeof english> = {
     copy: '복사',
     copied: '복사했어요',
     copyFailed: '복사하지 못했어요. 메시지를 길게 눌러 선택해 주세요.',
-    lockedReasons: '잠겨 있는 이유 두 가지',
+    lockedReason: '잠겨 있는 이유',
     unlock: '프리미엄으로 열기',
     unlocksNewOnes: '프리미엄은 새 분석부터 적용돼요. 이전 무료 분석은 잠긴 채로 남아요.',
     staysLocked: '무료로 받은 분석이라 잠긴 채로 남아요. 새로 받으면 전부 볼 수 있어요.',
