@@ -64,7 +64,13 @@ it('asks for the quota with a subscriber’s headers only for a subscriber', asy
 });
 
 it.each([
-  ['a used-up quota', 429, aQuota(), { kind: 'quota', quota: aQuota() }],
+  [
+    'a used-up quota',
+    429,
+    aQuota({ dayUsed: 3 }),
+    { kind: 'quota', quota: aQuota({ dayUsed: 3 }) },
+  ],
+  ['a quota that other requests hold', 429, aQuota(), { kind: 'busy', retryAt: aQuota().resetsAt }],
   [
     'a rate limit',
     429,
