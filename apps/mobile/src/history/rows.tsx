@@ -81,11 +81,11 @@ export function OwnerRow({ ownerId, onPress }: { ownerId: OwnerId } & RowProps):
   const name = ownerName(ownerId, data?.person, wording);
   const reading = data?.readings[0];
   const latest = reading ?? data?.analyses[0];
-  const standing = reading ? t(`reading.level.${reading.level}`) : t('history.noReading');
+  const status = reading ? t(`reading.level.${reading.level}`) : t('history.noReading');
   return (
     <Row
       title={name}
-      detail={latest && joined(standing, format.day(latest.createdAt))}
+      detail={latest && joined(status, format.day(latest.createdAt))}
       leading={reading ? <Avatar score={reading.score} /> : <Avatar name={name} />}
       onPress={onPress}
     />
