@@ -189,7 +189,7 @@ test('11. Delete all history', async () => {
 test('12. Offline stats', async () => {
   const app = await install();
   await app.see('No chats yet');
-  await app.page.evaluate(() => Promise.all([...document.fonts].map(font => font.load())));
+  await app.page.evaluate(() => Promise.allSettled([...document.fonts].map(font => font.load())));
   await app.page.context().setOffline(true);
   await app.importChat(privateChat());
   expect(await app.card('Messages')).toContain('5 5');

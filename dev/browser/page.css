@@ -15,6 +15,18 @@
   src: url('../../apps/mobile/assets/fonts/Inter-ExtraBold.ttf');
 }
 
+/* A phone matches its Korean and Japanese fallback to the font's weight; a browser must be told. */
+@font-face {
+  font-family: Inter-Bold;
+  src: local('Noto Sans CJK JP Bold'), local('AppleSDGothicNeo-Bold'), local('Malgun Gothic Bold');
+  unicode-range: U+3000-D7AF, U+FF00-FFEF;
+}
+@font-face {
+  font-family: Inter-ExtraBold;
+  src: local('Noto Sans CJK JP Bold'), local('AppleSDGothicNeo-Bold'), local('Malgun Gothic Bold');
+  unicode-range: U+3000-D7AF, U+FF00-FFEF;
+}
+
 html,
 body,
 #app {
