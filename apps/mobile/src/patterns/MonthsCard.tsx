@@ -1,6 +1,6 @@
 import type { MonthPattern } from '@warmread/chat';
 import { Panel, Tabs } from '@warmread/design';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useWording } from '../i18n';
 import { SideLines } from '../stats';
@@ -14,16 +14,12 @@ export function MonthsCard({ patterns: { months }, name }: CardProps): ReactElem
   const { t, format } = useWording();
   const [measure, setMeasure] = useState<(typeof MEASURES)[number]>('messages');
   const busiest = months.reduce((most, month) => (volume(month) > volume(most) ? month : most));
-  const points = useMemo(
-    () =>
-      months.map((month, index) => {
-        const label = format.month(month.month);
-        const title =
-          index === months.length - 1 ? t('patterns.months.lastMonth', { month: label }) : label;
-        return { label, title, values: month[measure] };
-      }),
-    [months, measure, format, t]
-  );
+  const points = months.map((month, index) => {
+    const label = format.month(month.month);
+    const title =
+      index === months.length - 1 ? t('patterns.months.lastMonth', { month: label }) : label;
+    return { label, title, values: month[measure] };
+  });
 
   return (
     <Panel
